@@ -1,0 +1,12 @@
+export type * from './dateTimePicker';
+export type * from './deviceInfo';
+export * from './fileSharing';
+export type * from './keyValueStorage';
+export type * from './networkStatus';
+export type * from './permissionService';
+export type * from './photoPicker';
+export type * from './pushService';
+export type * from './services';
+export type * from './speechService';
+export type * from './subscription';
+export type * from './tokenStorage';

@@ -1,0 +1,6 @@
+/** Unencrypted storage that survives a restart. Fits the zustand and TanStack Query persisters. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

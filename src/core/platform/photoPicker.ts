@@ -1,0 +1,23 @@
+export type PhotoSource = 'camera' | 'library';
+
+/** The file descriptor that React Native's FormData uploads from disk. */
+export interface LocalFile {
+  uri: string;
+  name: string;
+  type: string;
+}
+
+export interface PickedPhoto {
+  /** A source for `<Image>`. */
+  uri: string;
+  /** The value for `formData.append(fieldName, photo.file)`. */
+  file: LocalFile | Blob;
+}
+
+export interface PhotoPicker {
+  /**
+   * Resolves to null when the user cancels. The `camera` source requires the camera permission;
+   * `library` opens the system picker, which requires none.
+   */
+  pickPhoto(source: PhotoSource): Promise<PickedPhoto | null>;
+}
