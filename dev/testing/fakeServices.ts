@@ -6,10 +6,7 @@ import { createFakePermissions } from './fakes/fakePermissions';
 import { createFakePhotoPicker } from './fakes/fakePhotoPicker';
 import { createFakePush } from './fakes/fakePush';
 import { createFakeSpeech } from './fakes/fakeSpeech';
-import {
-  createFakeKeyValueStorage,
-  createFakeTokenStorage,
-} from './fakes/fakeStorage';
+import { createFakeKeyValueStorage, createFakeTokenStorage } from './fakes/fakeStorage';
 
 interface FakeServicesOptions {
   token?: string | null;
@@ -19,10 +16,7 @@ interface FakeServicesOptions {
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
 /** In-memory services. Each fake adds the fields and methods that script and observe it. */
-export function createFakeServices({
-  token = null,
-  isOnline = true,
-}: FakeServicesOptions = {}) {
+export function createFakeServices({ token = null, isOnline = true }: FakeServicesOptions = {}) {
   return {
     apiUrl: 'https://api.salonside.test',
     tokenStorage: createFakeTokenStorage(token),

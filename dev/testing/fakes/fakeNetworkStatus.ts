@@ -5,9 +5,7 @@ export interface FakeNetworkStatus extends NetworkStatus {
   setConnected(isConnected: boolean): void;
 }
 
-export function createFakeNetworkStatus(
-  isInitiallyConnected: boolean,
-): FakeNetworkStatus {
+export function createFakeNetworkStatus(isInitiallyConnected: boolean): FakeNetworkStatus {
   const changes = createEmitter<boolean>();
   let isConnected = isInitiallyConnected;
   return {

@@ -1,7 +1,4 @@
-import type {
-  PermissionResult,
-  PermissionService,
-} from '../../../src/core/platform';
+import type { PermissionResult, PermissionService } from '../../../src/core/platform';
 
 export interface FakePermissions extends PermissionService {
   cameraResult: PermissionResult;

@@ -1,8 +1,4 @@
-import type {
-  PhotoPicker,
-  PhotoSource,
-  PickedPhoto,
-} from '../../../src/core/platform';
+import type { PhotoPicker, PhotoSource, PickedPhoto } from '../../../src/core/platform';
 
 export interface FakePhotoPicker extends PhotoPicker {
   /** Set to null for a user who cancels. */

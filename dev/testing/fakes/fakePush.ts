@@ -5,10 +5,7 @@ import type {
   PushService,
   Reminder,
 } from '../../../src/core/platform';
-import {
-  createBufferedEmitter,
-  createEmitter,
-} from '../../../src/core/platform/emitter';
+import { createBufferedEmitter, createEmitter } from '../../../src/core/platform/emitter';
 
 export interface FakePush extends PushService {
   permission: PushPermission;
@@ -61,22 +58,16 @@ export function createFakePush(token = 'fake-device-token'): FakePush {
       }
     },
     async scheduleReminder(reminder) {
-      push.reminders = [
-        ...excludeReminder(reminder.data.notificationId),
-        reminder,
-      ];
+      push.reminders = [...excludeReminder(reminder.data.notificationId), reminder];
     },
     async cancelReminder(notificationId) {
       push.reminders = excludeReminder(notificationId);
     },
-    listReminderIds: async () =>
-      push.reminders.map(reminder => reminder.data.notificationId),
+    listReminderIds: async () => push.reminders.map(reminder => reminder.data.notificationId),
   };
 
   function excludeReminder(notificationId: string): Reminder[] {
-    return push.reminders.filter(
-      reminder => reminder.data.notificationId !== notificationId,
-    );
+    return push.reminders.filter(reminder => reminder.data.notificationId !== notificationId);
   }
 
   return push;

@@ -1,0 +1,14 @@
+import type { NetworkStatus } from '../../../src/core/platform';
+
+export const networkStatus: NetworkStatus = {
+  subscribe(listener) {
+    const reportState = () => listener(navigator.onLine);
+    reportState();
+    window.addEventListener('online', reportState);
+    window.addEventListener('offline', reportState);
+    return () => {
+      window.removeEventListener('online', reportState);
+      window.removeEventListener('offline', reportState);
+    };
+  },
+};
