@@ -1,0 +1,54 @@
+import { formatScaledInteger, groupThousands, parseScaledInteger } from './decimal';
+
+const MINUS_SIGN = '−';
+
+/** The currency fields of a store. */
+export interface CurrencySettings {
+  currency: string;
+  currencyDigits: number;
+}
+
+export interface MoneyFormatter {
+  currencySymbol: string;
+  /** `$1,353.50`, `−$12.00` */
+  formatMoney: (amount: string) => string;
+  /** `+$53.50`, `−$12.00`, `$0.00` */
+  formatSignedMoney: (amount: string) => string;
+  /** Rounds to whole units: `$1,354`. */
+  formatWholeMoney: (amount: string) => string;
+  /** Omits a zero fraction and never rounds one away: `$150`, `$17.50`. */
+  formatShortMoney: (amount: string) => string;
+}
+
+// Hermes on iOS lacks `formatToParts`, so the symbol is what remains of a formatted zero.
+function getCurrencyPrefix(currency: string): string {
+  return new Intl.NumberFormat('en-US', { style: 'currency', currency })
+    .format(0)
+    .replace(/0(\.0+)?/, '');
+}
+
+/** Amounts are the API's decimal strings and never pass through a float. */
+export function createMoneyFormatter({
+  currency,
+  currencyDigits,
+}: CurrencySettings): MoneyFormatter {
+  const prefix = getCurrencyPrefix(currency);
+
+  function formatAmount(amount: string, digitCount: number, positiveSign = ''): string {
+    const value = parseScaledInteger(amount, digitCount);
+    const text =
+      prefix + groupThousands(formatScaledInteger(value < 0n ? -value : value, digitCount));
+    if (value === 0n) {
+      return text;
+    }
+    return (value < 0n ? MINUS_SIGN : positiveSign) + text;
+  }
+
+  return {
+    currencySymbol: prefix.trim(),
+    formatMoney: amount => formatAmount(amount, currencyDigits),
+    formatSignedMoney: amount => formatAmount(amount, currencyDigits, '+'),
+    formatWholeMoney: amount => formatAmount(amount, 0),
+    formatShortMoney: amount => formatAmount(amount, currencyDigits).replace(/\.0+$/, ''),
+  };
+}

@@ -1,0 +1,3 @@
+export * from './pagedQuery';
+export * from './queryClient';
+export * from './queryRoots';

@@ -1,0 +1,5 @@
+export * from './backoff';
+export * from './events';
+export * from './eventSocket';
+export * from './invalidateOnEvents';
+export * from './useServerEvent';
