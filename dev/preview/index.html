@@ -6,6 +6,7 @@
     <title>Salonside</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./preview.css" />
+    <link rel="stylesheet" href="./standIns/standIns.css" />
   </head>
   <body>
     <div id="root"></div>

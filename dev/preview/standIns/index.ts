@@ -9,7 +9,6 @@ import { photoPicker } from './photoPicker';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { createPreviewPush } from './push';
 import { createPreviewSpeech } from './speech';
-import './standIns.css';
 import { keyValueStorage, tokenStorage } from './storage';
 
 declare global {
