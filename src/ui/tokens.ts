@@ -7,6 +7,7 @@ export const colors = {
   surfacePressed: '#F1F3F8',
   border: '#E2E6EE',
   inputBorder: '#CBD5E1',
+  controlOff: '#8794A8',
   backdrop: 'rgba(15, 23, 42, 0.45)',
   transparent: 'transparent',
 

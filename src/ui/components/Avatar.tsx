@@ -42,7 +42,11 @@ export function Avatar({ name, personId = name, size = sizes.iconTile, source }:
       </Text>
       {source && (
         // Android sends `headers` only for a source in array form.
-        <Image source={source} accessibilityIgnoresInvertColors style={StyleSheet.absoluteFill} />
+        <Image
+          source={source.headers ? [source] : source}
+          accessibilityIgnoresInvertColors
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

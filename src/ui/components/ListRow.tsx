@@ -28,6 +28,8 @@ export type ListRowProps = Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked
   onPress?: () => void;
   /** Defaults to true for a pressable row without `value`. */
   hasChevron?: boolean;
+  /** Replaces the chevron at the end of the row. Unlike `trailing`, it never wraps. */
+  accessory?: ReactNode;
   disabled?: boolean;
 };
 
@@ -45,6 +47,7 @@ export function ListRow({
   children,
   onPress,
   hasChevron = onPress !== undefined && value === undefined,
+  accessory,
   disabled = false,
   ...accessibilityProps
 }: ListRowProps) {
@@ -75,7 +78,8 @@ export function ListRow({
         </View>
         {children}
       </View>
-      {hasChevron && (
+      {accessory}
+      {hasChevron && !accessory && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" color="textSecondary" />
         </View>

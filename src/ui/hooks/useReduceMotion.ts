@@ -1,18 +1,23 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+// The native query is asynchronous. Without the last result, a sheet would animate its first frames.
+let lastKnownValue = false;
+
 export function useReduceMotion(): boolean {
-  const [isEnabled, setIsEnabled] = useState(false);
+  const [isEnabled, setIsEnabled] = useState(lastKnownValue);
 
   useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then(isInitiallyEnabled => {
-      if (isInitiallyEnabled) {
-        setIsEnabled(true);
+    const updateValue = (value: boolean) => {
+      lastKnownValue = value;
+      if (value !== isEnabled) {
+        setIsEnabled(value);
       }
-    });
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsEnabled);
+    };
+    AccessibilityInfo.isReduceMotionEnabled().then(updateValue);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', updateValue);
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 
   return isEnabled;
 }
