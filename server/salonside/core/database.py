@@ -1,0 +1,63 @@
+"""Connections, sessions and locks."""
+
+from collections.abc import Mapping
+from uuid import UUID
+
+import psycopg
+from sqlalchemy import URL, func, make_url
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from salonside.core.errors import ApiError
+from salonside.core.settings import Settings
+
+CONNECT_TIMEOUT_SECONDS = 3
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+def get_sqlalchemy_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(settings: Settings) -> AsyncEngine:
+    return create_async_engine(
+        get_sqlalchemy_url(settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+
+
+async def lock_store(session: AsyncSession, store_id: UUID) -> None:
+    """Run this transaction alone among the writers of `store_id`, until it ends.
+
+    Call it before reading what a write depends on. A salon writes little, and one lock keeps
+    receipt numbers, stock, awards, closed periods and the last manager consistent with no
+    lock ordering to get wrong.
+    """
+    lock_key = func.hashtextextended(str(store_id), 0)
+    await session.exec(select(func.pg_advisory_xact_lock(lock_key)))
+
+
+def get_constraint_name(error: IntegrityError) -> str:
+    if isinstance(error.orig, psycopg.Error):
+        return error.orig.diag.constraint_name or ""
+    return ""
+
+
+async def flush_or_raise(session: AsyncSession, errors: Mapping[str, ApiError]) -> None:
+    """Flush `session`, raising the entry of `errors` that names the violated constraint."""
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        if api_error := errors.get(get_constraint_name(error)):
+            raise api_error from error
+        raise

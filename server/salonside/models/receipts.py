@@ -1,0 +1,181 @@
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlmodel import CheckConstraint, Field, Index, UniqueConstraint, text
+
+from salonside.core.clock import get_current_time
+from salonside.models.base import StoreOwned, create_enum_column
+from salonside.models.catalog import ProductType
+
+
+class ReceiptStatus(StrEnum):
+    OPEN = "open"
+    PENDING_APPROVAL = "pendingApproval"
+    COMPLETED = "completed"
+    DECLINED = "declined"
+    VOIDED = "voided"
+
+
+class PaymentMethod(StrEnum):
+    CASH = "cash"
+    CARD = "card"
+    GIFT_CARD = "giftCard"
+    OTHER = "other"
+
+
+class ApprovalStatus(StrEnum):
+    PENDING = "pending"
+    APPROVED = "approved"
+    DECLINED = "declined"
+
+
+class ReceiptAction(StrEnum):
+    REPRICED = "repriced"
+    APPROVED = "approved"
+    DECLINED = "declined"
+    EDITED = "edited"
+    VOIDED = "voided"
+    EMAILED = "emailed"
+    EMAIL_FAILED = "emailFailed"
+
+
+class Receipt(StoreOwned, table=True):
+    __tablename__ = "receipts"
+    __table_args__ = (
+        UniqueConstraint("store_id", "number"),
+        Index(None, "store_id", "created_at", "id"),
+        Index(None, "employee_id", "created_at", "id"),
+        Index(None, "store_id", "business_date"),
+        Index(None, "employee_id", "business_date"),
+        CheckConstraint("discount BETWEEN 0 AND subtotal AND tax >= 0", name="amounts"),
+        CheckConstraint("total = subtotal - discount + tax", name="total"),
+    )
+
+    id: UUID = Field(primary_key=True)
+    number: int
+    version: int = 1
+    status: ReceiptStatus = Field(sa_column=create_enum_column(ReceiptStatus))
+    employee_id: UUID = Field(foreign_key="users.id")
+    customer_name: str | None = None
+    customer_email: str | None = None
+    customer_search_text: str | None = None
+    created_at: datetime
+    business_date: date
+    subtotal: Decimal
+    discount: Decimal
+    tax_rate: Decimal
+    tax: Decimal
+    total: Decimal
+    edited_at: datetime | None = None
+    void_reason: str | None = None
+
+    # Derived from the lines and payments, so that lists and pay read this table alone.
+    commissionable_total: Decimal
+    cost_total: Decimal
+    tip_total: Decimal
+    item_count: int
+    line_count: int
+    first_line_name: str
+
+
+class ReceiptPart(StoreOwned):
+    """Repeats the receipt's employee and date, so that policies and indexes need no join."""
+
+    receipt_id: UUID = Field(foreign_key="receipts.id", primary_key=True)
+    employee_id: UUID = Field(foreign_key="users.id")
+    business_date: date
+
+
+class ReceiptLine(ReceiptPart, table=True):
+    """A sold item, with the product's values as of the sale."""
+
+    __tablename__ = "receipt_lines"
+    __table_args__ = (
+        Index(None, "store_id", "business_date"),
+        Index(None, "employee_id", "business_date"),
+        CheckConstraint("qty > 0 AND unit_price >= 0 AND line_total >= 0", name="amounts"),
+        CheckConstraint("line_total = qty * unit_price - discount", name="line_total"),
+    )
+
+    line_index: int = Field(primary_key=True)
+    product_id: UUID = Field(foreign_key="products.id")
+    name: str
+    category: str
+    product_type: ProductType = Field(sa_column=create_enum_column(ProductType))
+    qty: int
+    unit_price: Decimal
+    unit_cost: Decimal
+    min_price: Decimal
+    discount: Decimal
+    line_total: Decimal
+    taxable: bool
+    commissionable: bool
+
+
+class Payment(ReceiptPart, table=True):
+    __tablename__ = "payments"
+    __table_args__ = (
+        Index(None, "store_id", "business_date"),
+        CheckConstraint("amount >= 0 AND tip >= 0", name="amounts"),
+    )
+
+    payment_index: int = Field(primary_key=True)
+    method: PaymentMethod = Field(sa_column=create_enum_column(PaymentMethod))
+    amount: Decimal
+    tip: Decimal
+
+
+class ReceiptSubmission(StoreOwned, table=True):
+    """The hash of a register body that was accepted, which makes its repeats no-ops."""
+
+    __tablename__ = "receipt_submissions"
+
+    receipt_id: UUID = Field(foreign_key="receipts.id", primary_key=True)
+    body_hash: str = Field(primary_key=True)
+
+
+class PriceApproval(StoreOwned, table=True):
+    """A line below its minimum. It keeps the line's values, which re-pricing replaces."""
+
+    __tablename__ = "price_approvals"
+    __table_args__ = (
+        Index(None, "store_id", "created_at", "id"),
+        Index(None, "store_id", postgresql_where=text("status = 'pending'")),
+        CheckConstraint("(status = 'pending') = (decided_by IS NULL)", name="decision"),
+    )
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    receipt_id: UUID = Field(foreign_key="receipts.id", index=True)
+    line_index: int
+    product_name: str
+    qty: int
+    line_total: Decimal
+    min_total: Decimal
+    requested_by: UUID = Field(foreign_key="users.id")
+    created_at: datetime = Field(default_factory=get_current_time)
+    status: ApprovalStatus = Field(
+        default=ApprovalStatus.PENDING, sa_column=create_enum_column(ApprovalStatus)
+    )
+    decided_by: UUID | None = Field(default=None, foreign_key="users.id")
+    decided_at: datetime | None = None
+    note: str | None = None
+    alert_emailed_at: datetime | None = None
+
+
+class ReceiptHistoryEntry(StoreOwned, table=True):
+    """Append-only. `before` and `after` refer to people by id, never by name."""
+
+    __tablename__ = "receipt_history"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    receipt_id: UUID = Field(foreign_key="receipts.id", index=True)
+    action: ReceiptAction = Field(sa_column=create_enum_column(ReceiptAction))
+    actor_id: UUID | None = Field(foreign_key="users.id")
+    reason: str | None = None
+    before: dict[str, Any] = Field(default_factory=dict, sa_type=JSONB)
+    after: dict[str, Any] = Field(default_factory=dict, sa_type=JSONB)
+    created_at: datetime = Field(default_factory=get_current_time)

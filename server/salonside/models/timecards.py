@@ -1,0 +1,60 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy.dialects.postgresql import ExcludeConstraint
+from sqlmodel import CheckConstraint, Field, Index, column, func, text
+
+from salonside.core.clock import get_current_time
+from salonside.models.base import StoreOwned, create_enum_column
+
+
+class TimecardAction(StrEnum):
+    ADDED = "added"
+    CORRECTED = "corrected"
+    CONFIRMED = "confirmed"
+    DELETED = "deleted"
+
+
+class TimeClockEntry(StoreOwned, table=True):
+    """Worked time. Both timestamps are truncated to the minute; an open entry has no end."""
+
+    __tablename__ = "time_clock_entries"
+    __table_args__ = (
+        Index(None, "store_id", "clock_out", "clock_in"),
+        Index(None, "user_id", "clock_out", "clock_in"),
+        CheckConstraint("clock_out >= clock_in", name="order"),
+        ExcludeConstraint(
+            ("user_id", "="),
+            (func.tstzrange(column("clock_in"), column("clock_out")), "&&"),
+            where=text("deleted_at IS NULL"),
+            name="time_clock_entries_no_overlap",
+        ),
+    )
+
+    id: UUID = Field(primary_key=True)
+    user_id: UUID = Field(foreign_key="users.id")
+    clock_in: datetime
+    clock_out: datetime | None = None
+    # What the register sent. Corrections change only the two columns above.
+    original_clock_in: datetime | None = None
+    original_clock_out: datetime | None = None
+    flagged_at: datetime | None = None
+    reviewed_at: datetime | None = None
+    deleted_at: datetime | None = None
+
+
+class TimecardCorrection(StoreOwned, table=True):
+    """Append-only record of a manager's change to an entry."""
+
+    __tablename__ = "timecard_corrections"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    entry_id: UUID = Field(foreign_key="time_clock_entries.id", index=True)
+    user_id: UUID = Field(foreign_key="users.id")
+    actor_id: UUID = Field(foreign_key="users.id")
+    action: TimecardAction = Field(sa_column=create_enum_column(TimecardAction))
+    reason: str
+    previous_clock_in: datetime | None
+    previous_clock_out: datetime | None
+    created_at: datetime = Field(default_factory=get_current_time)
