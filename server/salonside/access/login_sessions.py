@@ -1,0 +1,84 @@
+"""Bearer tokens. A token names a session row, which every request checks."""
+
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import bindparam
+from sqlmodel import col, delete, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from salonside.access.caller import Caller
+from salonside.core.clock import get_current_time
+from salonside.core.errors import UnauthorizedError
+from salonside.core.events import Audience, EventType, publish_event
+from salonside.core.row_security import run_as_owner
+from salonside.core.settings import Settings
+from salonside.models.stores import Store
+from salonside.models.users import LoginSession, User
+
+SESSION_LIFETIME = timedelta(days=365)
+TOKEN_ALGORITHM = "HS256"
+
+_SELECT_CALLER = (
+    select(col(User.id), col(User.role), Store)
+    .select_from(LoginSession)
+    .join(User, col(User.id) == LoginSession.user_id)
+    .join(Store, col(Store.id) == User.store_id)
+    .where(
+        LoginSession.id == bindparam("login_session_id"),
+        LoginSession.expires_at > bindparam("now"),
+        col(User.active),
+    )
+)
+
+
+def create_login_session(session: AsyncSession, settings: Settings, user: User) -> str:
+    """Sign `user` in on a new device, and return its token."""
+    login_session = LoginSession(
+        store_id=user.store_id, user_id=user.id, expires_at=get_current_time() + SESSION_LIFETIME
+    )
+    session.add(login_session)
+    claims = {"sub": str(user.id), "sid": str(login_session.id)}
+    return jwt.encode(claims, settings.token_signing_key, algorithm=TOKEN_ALGORITHM)
+
+
+async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Caller:
+    try:
+        claims = jwt.decode(token, settings.token_signing_key, algorithms=[TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("The bearer token is invalid") from error
+    login_session_id = UUID(claims["sid"])
+    parameters = {"login_session_id": login_session_id, "now": get_current_time()}
+    row = (await session.exec(_SELECT_CALLER, params=parameters)).first()
+    if row is None:
+        raise UnauthorizedError("The session was revoked or has expired")
+    user_id, role, store = row
+    return Caller(user_id, role, login_session_id, store.to_profile())
+
+
+async def revoke_login_session(session: AsyncSession, caller: Caller) -> None:
+    """Sign out the device that `caller` is using."""
+    async with run_as_owner(session):
+        await session.exec(
+            delete(LoginSession).where(col(LoginSession.id) == caller.login_session_id)
+        )
+    _publish_revocation(session, caller.store.id, caller.id)
+
+
+async def revoke_user_sessions(
+    session: AsyncSession, user: User, *, kept_session_id: UUID | None = None
+) -> None:
+    """Sign `user` out on every device but `kept_session_id`, and close those sockets."""
+    statement = delete(LoginSession).where(
+        col(LoginSession.user_id) == user.id, col(LoginSession.id) != kept_session_id
+    )
+    async with run_as_owner(session):
+        await session.exec(statement)
+    _publish_revocation(session, user.store_id, user.id)
+
+
+def _publish_revocation(session: AsyncSession, store_id: UUID, user_id: UUID) -> None:
+    publish_event(
+        session, EventType.SESSION_REVOKED, store_id, user_id=user_id, audience=Audience.USER_ONLY
+    )

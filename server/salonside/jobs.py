@@ -1,0 +1,19 @@
+"""Scheduled jobs. Every worker runs them all, so each job claims its rows in PostgreSQL."""
+
+from collections.abc import Awaitable, Callable
+from datetime import UTC, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from salonside.core.context import AppContext
+
+Job = Callable[[AppContext], Awaitable[None]]
+
+JOB_INTERVALS: dict[Job, timedelta] = {}
+
+
+def create_scheduler(context: AppContext) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job, interval in JOB_INTERVALS.items():
+        scheduler.add_job(job, "interval", args=[context], seconds=interval.total_seconds())
+    return scheduler

@@ -1,0 +1,71 @@
+"""Builds the ASGI application."""
+
+import asyncio
+import sys
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from salonside.core.context import AppContext
+from salonside.core.database import create_database_engine, create_session_factory
+from salonside.core.schemas import ErrorResponse
+from salonside.core.senders import EmailSender, NullPushSender, PushSender
+from salonside.core.settings import Settings, SettingsError, load_settings
+from salonside.core.smtp import SmtpEmailSender
+from salonside.jobs import create_scheduler
+from salonside.realtime.hub import EventHub
+from salonside.realtime.listener import listen_for_events
+from salonside.routers import ROUTERS
+from salonside.web.error_handlers import register_error_handlers
+
+
+def create_api() -> FastAPI:
+    """Return the routes alone, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Salonside",
+        version="1.0.0",
+        lifespan=_run_background_tasks,
+        responses={"4XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+        # The interactive pages load their scripts from a third party.
+        docs_url=None,
+        redoc_url=None,
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, email_sender: EmailSender, push_sender: PushSender) -> FastAPI:
+    app = create_api()
+    app.state.engine = create_database_engine(settings)
+    app.state.event_hub = EventHub()
+    app.state.context = AppContext(
+        settings, create_session_factory(app.state.engine), email_sender, push_sender
+    )
+    return app
+
+
+def create_production_app() -> FastAPI:
+    try:
+        settings = load_settings()
+    except SettingsError as error:
+        sys.exit(f"Salonside cannot start: {error}")
+    return create_app(settings, SmtpEmailSender(settings), NullPushSender())
+
+
+@asynccontextmanager
+async def _run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    listener = asyncio.create_task(
+        listen_for_events(context.settings.database_url, app.state.event_hub)
+    )
+    scheduler = create_scheduler(context)
+    scheduler.start(paused=not context.settings.run_jobs)
+    yield
+    scheduler.shutdown(wait=False)
+    listener.cancel()
+    await asyncio.wait([listener])
+    await app.state.engine.dispose()

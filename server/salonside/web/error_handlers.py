@@ -1,0 +1,74 @@
+"""Turns every failure into the body `{code, message, fields?}`."""
+
+import logging
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy import exc as database_errors
+from starlette.exceptions import HTTPException
+
+from salonside.core.database import get_constraint_name
+from salonside.core.errors import ApiError, ConflictError, RateLimitError, ServiceUnavailableError
+
+logger = logging.getLogger(__name__)
+
+
+def create_error_response(error: ApiError) -> JSONResponse:
+    body = {"code": error.code, "message": error.message, **error.details}
+    if error.fields:
+        body["fields"] = error.fields
+    response = JSONResponse(body, error.status_code)
+    if isinstance(error, RateLimitError):
+        response.headers["Retry-After"] = str(error.details["retryAfterSeconds"])
+    return response
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    app.exception_handler(ApiError)(_handle_api_error)
+    app.exception_handler(HTTPException)(_handle_http_error)
+    app.exception_handler(RequestValidationError)(_handle_validation_error)
+    app.exception_handler(database_errors.IntegrityError)(_handle_integrity_error)
+    app.exception_handler(database_errors.OperationalError)(_handle_database_outage)
+    app.exception_handler(database_errors.TimeoutError)(_handle_database_outage)
+    app.exception_handler(Exception)(_handle_unexpected_error)
+
+
+async def _handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+    return create_error_response(error)
+
+
+async def _handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+    body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
+    return JSONResponse(body, error.status_code, error.headers)
+
+
+async def _handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
+    fields: dict[str, str] = {}
+    for detail in error.errors():
+        source, *path = detail["loc"]
+        is_field = path and detail["type"] != "json_invalid"
+        field = ".".join(map(str, path)) if is_field else source
+        fields.setdefault(field, detail["msg"].removeprefix("Value error, "))
+    message = "; ".join(f"{field}: {problem}" for field, problem in fields.items())
+    return JSONResponse({"code": "invalid_request", "message": message, "fields": fields}, 422)
+
+
+async def _handle_integrity_error(
+    _: Request, error: database_errors.IntegrityError
+) -> JSONResponse:
+    # Callers choose ids, and row-level security hides a row of another store that has the same.
+    if not get_constraint_name(error).endswith("_pkey"):
+        raise error
+    problem = "This id belongs to another record"
+    return create_error_response(ConflictError(f"id: {problem}", fields={"id": problem}))
+
+
+async def _handle_database_outage(_: Request, error: Exception) -> JSONResponse:
+    logger.warning("The database is unavailable: %s", error)
+    return create_error_response(ServiceUnavailableError("The database is unavailable"))
+
+
+async def _handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
+    return JSONResponse({"code": "internal_error", "message": "Internal server error"}, 500)
