@@ -36,14 +36,14 @@ export interface PushService {
   register(): Promise<PushRegistration>;
   /** Discards the device token, cancels every reminder and removes displayed notifications. */
   unregister(): Promise<void>;
-  /** Reports each notification or reminder that is delivered while the app is in the foreground. */
+  /** Reports each notification or reminder that is delivered while the app is running. */
   onNotification(listener: (message: PushMessage) => void): Unsubscribe;
   /** Reports taps. A tap that precedes the first listener (a cold start) is delivered to it once. */
   onOpen(listener: (data: PushData) => void): Unsubscribe;
   getPermission(): Promise<PushPermission>;
   /** Shows the system prompt while the permission is undetermined. */
   requestPermission(): Promise<PushPermission>;
-  /** Does nothing without permission, or when a reminder with the same id delivers the message. */
+  /** Replaces a pending reminder with the same id. Skips a delivered id, and needs permission. */
   showNotification(message: PushMessage): Promise<void>;
   /** Replaces a reminder with the same id. Ignores a `triggerAt` in the past. */
   scheduleReminder(reminder: Reminder): Promise<void>;
