@@ -1,3 +1,4 @@
+import '@shopify/flash-list/jestSetup';
 import { configure } from '@testing-library/react-native';
 
 // The default of 1 second is too short for a screen's first render on a busy machine.

@@ -2,6 +2,8 @@ import { formatScaledInteger, groupThousands, parseScaledInteger } from './decim
 
 const MINUS_SIGN = '−';
 
+const prefixesByCurrency: Record<string, string> = {};
+
 /** The currency fields of a store. */
 export interface CurrencySettings {
   currency: string;
@@ -21,10 +23,12 @@ export interface MoneyFormatter {
 }
 
 // Hermes on iOS lacks `formatToParts`, so the symbol is what remains of a formatted zero.
+// Creating a `NumberFormat` is slow on Hermes, and every list row creates a formatter.
 function getCurrencyPrefix(currency: string): string {
-  return new Intl.NumberFormat('en-US', { style: 'currency', currency })
+  prefixesByCurrency[currency] ??= new Intl.NumberFormat('en-US', { style: 'currency', currency })
     .format(0)
     .replace(/0(\.0+)?/, '');
+  return prefixesByCurrency[currency];
 }
 
 /** Amounts are the API's decimal strings and never pass through a float. */

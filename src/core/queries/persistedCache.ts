@@ -69,7 +69,10 @@ interface CacheOwner {
   isSignedIn: () => boolean;
 }
 
-/** A cache written for another `userId` or `appVersion` is discarded on restore. */
+/**
+ * A cache written for another `userId` or `appVersion` is discarded on restore. A query opts out with
+ * `meta: { isPersisted: false }`.
+ */
 export function createPersistOptions(
   storage: KeyValueStorage,
   { userId, appVersion, isSignedIn }: CacheOwner,
@@ -79,7 +82,8 @@ export function createPersistOptions(
     maxAge: MAX_AGE_MS,
     dehydrateOptions: {
       // The default omits a query whose refetch failed, which would empty the cache while offline.
-      shouldDehydrateQuery: query => query.state.data !== undefined,
+      shouldDehydrateQuery: query =>
+        query.state.data !== undefined && query.meta?.isPersisted !== false,
       shouldDehydrateMutation: () => false,
     },
     persister: createAsyncStoragePersister({

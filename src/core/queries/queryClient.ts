@@ -28,13 +28,11 @@ export function createQueryClient(): QueryClient {
 async function invalidateRoot(queryClient: QueryClient, rootName: QueryRootName): Promise<void> {
   const queryKey = queryRoots[rootName];
   // Invalidation does not restart a query's first fetch, whose response may predate the change.
-  const loadingQueries = queryClient
-    .getQueryCache()
-    .findAll({
-      queryKey,
-      fetchStatus: 'fetching',
-      predicate: query => query.state.data === undefined,
-    });
+  const loadingQueries = queryClient.getQueryCache().findAll({
+    queryKey,
+    fetchStatus: 'fetching',
+    predicate: query => query.state.data === undefined,
+  });
 
   await queryClient.invalidateQueries({ queryKey });
   await queryClient.invalidateQueries({ predicate: query => loadingQueries.includes(query) });

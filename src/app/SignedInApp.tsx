@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { useSessionSync } from '../features/auth/useSessionSync';
+import { RoleNavigator } from '../navigation/RoleNavigator';
+import { useLiveUpdates } from './useLiveUpdates';
+
+/** Mounted for the length of a session, so session-wide hooks belong here. */
+export function SignedInApp(): ReactElement {
+  useSessionSync();
+  useLiveUpdates();
+
+  return <RoleNavigator />;
+}

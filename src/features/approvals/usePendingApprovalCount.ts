@@ -1,0 +1,4 @@
+/** The number on the Approvals tab's badge. */
+export function usePendingApprovalCount(): number {
+  return 0;
+}

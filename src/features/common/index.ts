@@ -1,0 +1,13 @@
+export * from './ConnectivityBanner';
+export * from './navigationHooks';
+export * from './PagedList';
+export * from './PersonAvatar';
+export * from './QueryState';
+export { ScrollPropsContext } from './ScreenBody';
+export * from './StackScreen';
+export * from './TabScreen';
+export * from './toasts';
+export * from './useFormatters';
+export * from './useIsForeground';
+export * from './useWriteMutation';
+export * from './WriteButton';

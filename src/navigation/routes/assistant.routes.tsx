@@ -1,0 +1,7 @@
+import type { AreaRoutes } from '../areaRoutes';
+
+export type AssistantParamList = {
+  Assistant: undefined;
+};
+
+export const assistantRoutes: AreaRoutes<AssistantParamList> = {};

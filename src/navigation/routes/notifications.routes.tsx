@@ -1,0 +1,7 @@
+import type { AreaRoutes } from '../areaRoutes';
+
+export type NotificationsParamList = {
+  Notifications: undefined;
+};
+
+export const notificationsRoutes: AreaRoutes<NotificationsParamList> = {};
