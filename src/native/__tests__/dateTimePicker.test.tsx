@@ -46,11 +46,11 @@ if (Platform.OS === 'ios') {
     expect(onConfirm.mock.calls).toEqual([['17:45']]);
   });
 
-  test('discards the selection on Cancel', () => {
+  test('discards the selection on Close', () => {
     render(<IosDateTimePicker {...DATE_PROPS} />);
     selectDate(new Date(2027, 2, 20, 12));
 
-    fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
     expect(onCancel).toHaveBeenCalledTimes(1);
     expect(onConfirm).not.toHaveBeenCalled();
