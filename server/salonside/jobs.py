@@ -6,10 +6,13 @@ from datetime import UTC, timedelta
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from salonside.core.context import AppContext
+from salonside.notifications.push import push_new_notifications
 
 Job = Callable[[AppContext], Awaitable[None]]
 
-JOB_INTERVALS: dict[Job, timedelta] = {}
+JOB_INTERVALS: dict[Job, timedelta] = {
+    push_new_notifications: timedelta(seconds=2),
+}
 
 
 def create_scheduler(context: AppContext) -> AsyncIOScheduler:

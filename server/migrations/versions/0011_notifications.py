@@ -101,10 +101,10 @@ def upgrade() -> None:
         "notifications_user_id_created_at_id_idx", "notifications", ["user_id", "created_at", "id"]
     )
     op.create_index(
-        "notifications_user_id_type_idx",
+        "notifications_updates_idx",
         "notifications",
-        ["user_id", "type"],
-        postgresql_where=sa.text("read_at IS NULL"),
+        ["user_id", "created_at", "id"],
+        postgresql_where=sa.text("type <> 'saleCompleted'"),
     )
     op.create_table(
         "team_messages",

@@ -31,7 +31,13 @@ class Notification(StoreOwned, table=True):
     __tablename__ = "notifications"
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
-        Index(None, "user_id", "type", postgresql_where=text("read_at IS NULL")),
+        Index(
+            "notifications_updates_idx",
+            "user_id",
+            "created_at",
+            "id",
+            postgresql_where=text("type <> 'saleCompleted'"),
+        ),
         Index(None, "created_at", postgresql_where=text("pushed_at IS NULL")),
     )
 
@@ -46,6 +52,9 @@ class Notification(StoreOwned, table=True):
     created_at: dt.datetime = Field(default_factory=get_current_time)
     read_at: dt.datetime | None = None
     pushed_at: dt.datetime | None = None
+
+    def render_title(self, subject_name: str) -> str:
+        return self.title_template.replace("{name}", subject_name)
 
 
 class NotificationPreference(StoreOwned, table=True):
