@@ -1,22 +1,19 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFontScale } from '../hooks/useFontScale';
 import { useLayoutSize } from '../hooks/useLayoutSize';
-import { estimateTextWidth } from '../textWidth';
-import { colors, radii, sizes, spacing, typography, type TextVariant } from '../tokens';
+import { COLUMN_GAP, layOutTable, type DataTableColumn, type TableLayout } from '../tableLayout';
+import { colors, radii, sizes, spacing } from '../tokens';
 import { Divider } from './Divider';
+import { Icon } from './Icon';
+import { Inline } from './Stack';
 import { Text } from './Text';
 
-/** At font scale 1. Text columns wrap at this width; figure columns never wrap. */
-const MIN_TEXT_COLUMN_WIDTH = 84;
-const COLUMN_GAP = 10;
-/** Uppercase letters with letter spacing, in points at font scale 1. */
-const HEADER_CHARACTER_WIDTH = 8.6;
+export type { DataTableColumn };
 
-export type DataTableColumn = {
-  title: string;
-  /** Defaults to `text` for the first column and `figure` (right-aligned) for the others. */
-  type?: 'text' | 'figure';
-};
+const CELL_VARIANTS = {
+  regular: { plain: 'body', strong: 'bodyStrong' },
+  compact: { plain: 'caption', strong: 'label' },
+} as const;
 
 type DataTableProps = {
   /** The accessible name of the table. */
@@ -27,88 +24,63 @@ type DataTableProps = {
   totals?: readonly string[];
 };
 
-type ColumnLayout = { title: string; isFigure: boolean; width: number };
-
-function getFigureColumnWidth(title: string, cells: readonly string[]): number {
-  return Math.max(
-    ...title.split(' ').map(word => word.length * HEADER_CHARACTER_WIDTH),
-    ...cells.map(cell => estimateTextWidth(cell, typography.bodyStrong.fontSize)),
-  );
-}
-
-/** A table that fills its parent's width and scrolls sideways when its figures need more. */
+/** A table as wide as its parent. Columns that do not fit get smaller text, and then scroll. */
 export function DataTable({ label, columns, rows, totals }: DataTableProps) {
-  const { width: viewportWidth, onLayout } = useLayoutSize();
+  const { width, onLayout } = useLayoutSize();
   const fontScale = useFontScale();
   const allRows = totals ? [...rows, totals] : rows;
+  const isTooWide = ({ minWidth }: TableLayout) => width > 0 && minWidth > width;
 
-  const layouts = columns.map(({ title, type }, index): ColumnLayout => {
-    const isFigure = type ? type === 'figure' : index > 0;
-    const cells = allRows.map(row => row[index] ?? '');
-    const width = isFigure ? getFigureColumnWidth(title, cells) : MIN_TEXT_COLUMN_WIDTH;
-    return { title, isFigure, width: Math.ceil(width * fontScale) };
-  });
-  const minWidth = layouts.reduce(
-    (total, { width }) => total + width + COLUMN_GAP,
-    2 * spacing.card - COLUMN_GAP,
-  );
-  const isScrollable = viewportWidth > 0 && minWidth > viewportWidth;
+  const isCompact = isTooWide(layOutTable(columns, allRows, { fontScale, isCompact: false }));
+  const layout = layOutTable(columns, allRows, { fontScale, isCompact });
+  const isScrollable = isTooWide(layout);
 
   return (
     <View style={styles.card}>
-      <ScrollView
-        horizontal
-        persistentScrollbar
-        scrollEnabled={isScrollable}
-        tabIndex={isScrollable ? 0 : undefined}
-        onLayout={onLayout}
-      >
-        <View role="table" aria-label={label} style={{ width: Math.max(viewportWidth, minWidth) }}>
-          <TableRow kind="header" layouts={layouts} cells={columns.map(column => column.title)} />
-          {rows.map((cells, index) => (
-            <TableRow key={index} kind="body" layouts={layouts} cells={cells} />
-          ))}
-          {totals && <TableRow kind="totals" layouts={layouts} cells={totals} />}
+      {isScrollable && (
+        <Inline gap="xs" justify="flex-end" style={styles.scrollHint}>
+          <Text variant="micro">Swipe sideways for more</Text>
+          <Icon name="arrow-right" size={12} color="textSecondary" />
+        </Inline>
+      )}
+      <ScrollView horizontal scrollEnabled={isScrollable} tabIndex={isScrollable ? 0 : undefined} onLayout={onLayout}>
+        <View role="table" aria-label={label} style={{ width: Math.max(width, layout.minWidth) }}>
+          <HeaderRow layout={layout} />
+          {rows.map((cells, index) => <BodyRow key={index} layout={layout} cells={cells} />)}
+          {totals && <BodyRow isTotals layout={layout} cells={totals} />}
         </View>
       </ScrollView>
     </View>
   );
 }
 
-type RowKind = 'header' | 'body' | 'totals';
-
-function getCellVariant(kind: RowKind, isLastColumn: boolean): TextVariant {
-  if (kind === 'header') {
-    return 'overline';
-  }
-  return kind === 'totals' || isLastColumn ? 'bodyStrong' : 'body';
+function getCellStyle({ width, isFigure }: TableLayout['columns'][number]) {
+  return [{ width }, isFigure ? styles.figureCell : styles.textCell];
 }
 
-type TableRowProps = { kind: RowKind; layouts: ColumnLayout[]; cells: readonly string[] };
+function HeaderRow({ layout }: { layout: TableLayout }) {
+  return (
+    <View accessible role="row" style={styles.row}>
+      {layout.columns.map(column => (
+        <Text key={column.title} role="columnheader" variant="overline" style={getCellStyle(column)}>{column.title}</Text>
+      ))}
+    </View>
+  );
+}
 
-function TableRow({ kind, layouts, cells }: TableRowProps) {
-  const isHeader = kind === 'header';
+type BodyRowProps = { layout: TableLayout; cells: readonly string[]; isTotals?: boolean };
+
+function BodyRow({ layout: { columns, isCompact }, cells, isTotals = false }: BodyRowProps) {
+  const { plain, strong } = CELL_VARIANTS[isCompact ? 'compact' : 'regular'];
   // Phone screen readers have no table navigation, so a row is read as one sentence.
-  const summary = layouts.map(({ title }, index) => `${title} ${cells[index] ?? ''}`).join(', ');
+  const summary = columns.map(({ title }, index) => `${title} ${cells[index] ?? ''}`).join(', ');
 
   return (
     <>
-      {!isHeader && <Divider inset={kind === 'body'} />}
-      <View
-        accessible
-        role="row"
-        aria-label={isHeader ? undefined : summary}
-        style={[styles.row, kind === 'totals' && styles.totals]}
-      >
-        {layouts.map(({ isFigure, width }, index) => (
-          <Text
-            key={index}
-            role={isHeader ? 'columnheader' : 'cell'}
-            variant={getCellVariant(kind, index === layouts.length - 1)}
-            align={isFigure ? 'right' : 'left'}
-            tabular={isFigure}
-            style={[{ width }, isFigure ? styles.figureCell : styles.textCell]}
-          >
+      <Divider inset={!isTotals} />
+      <View accessible role="row" aria-label={summary} style={[styles.row, isTotals && styles.totals]}>
+        {columns.map((column, index) => (
+          <Text key={column.title} role="cell" variant={isTotals || index === columns.length - 1 ? strong : plain} color="text" tabular={column.isFigure} style={getCellStyle(column)}>
             {cells[index]}
           </Text>
         ))}
@@ -134,6 +106,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   totals: { backgroundColor: colors.accentSurface },
+  scrollHint: { paddingHorizontal: spacing.card, paddingTop: 10 },
   textCell: { flexGrow: 3 },
-  figureCell: { flexGrow: 1 },
+  figureCell: { flexGrow: 1, textAlign: 'right' },
 });

@@ -27,7 +27,7 @@ export function FitText({ children, variant = 'amount', style, ...textProps }: F
         {...textProps}
         variant={variant}
         numberOfLines={1}
-        style={[{ fontSize: fontSize * scale, lineHeight }, style]}
+        style={[{ fontSize: Math.floor(fontSize * scale), lineHeight }, style]}
       >
         {children}
       </Text>

@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.md,
   },
-  label: { flex: 1, minWidth: '40%' },
+  label: { flex: 1, minWidth: '50%' },
   value: { flexShrink: 1 },
 });

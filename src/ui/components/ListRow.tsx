@@ -7,8 +7,16 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Width at font scale 1 below which the value moves under the title. */
-const MIN_TITLE_WIDTH = 84;
+/** The value moves under the title when the title would be narrower than its longest word. */
+const TITLE_WIDTH_RANGE = { min: 96, max: 170 };
+/** The average advance of a `bodyStrong` letter, in points. */
+const TITLE_CHARACTER_WIDTH = 8.6;
+
+function getMinTitleWidth(title: string, fontScale: number): number {
+  const longestWordLength = Math.max(...title.split(/[\s-]/).map(word => word.length));
+  const width = Math.max(TITLE_WIDTH_RANGE.min, longestWordLength * TITLE_CHARACTER_WIDTH);
+  return Math.min(width * fontScale, TITLE_WIDTH_RANGE.max);
+}
 
 export type ListRowProps = Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked'> & {
   title: string;
@@ -51,7 +59,7 @@ export function ListRow({
   disabled = false,
   ...accessibilityProps
 }: ListRowProps) {
-  const minWidth = MIN_TITLE_WIDTH * useFontScale();
+  const minWidth = getMinTitleWidth(title, useFontScale());
 
   const content = (
     <>
@@ -119,6 +127,7 @@ const styles = StyleSheet.create({
   columns: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xs,

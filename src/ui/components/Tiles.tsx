@@ -11,12 +11,12 @@ import { Text } from './Text';
 
 const TILE_PADDING = 11;
 /** Keeps a label such as "Commission" on one line, at font scale 1. */
-const MIN_CONTENT_WIDTH = 76;
+const MIN_STAT_WIDTH = 76;
+const MIN_ACTION_WIDTH = 64;
 /** A tile widens, and its row wraps, before its value shrinks below this size. */
 const MIN_VALUE_FONT_SIZE = 14;
 
-function useTileStyle(value = '') {
-  const contentWidth = Math.max(MIN_CONTENT_WIDTH, estimateTextWidth(value, MIN_VALUE_FONT_SIZE));
+function useTileStyle(contentWidth: number) {
   return [styles.tile, { minWidth: contentWidth * useFontScale() + 2 * (TILE_PADDING + 1) }];
 }
 
@@ -34,8 +34,10 @@ type StatTileProps = {
 };
 
 export function StatTile({ label, value, valueColor, caption, onPress }: StatTileProps) {
+  const contentWidth = Math.max(MIN_STAT_WIDTH, estimateTextWidth(value, MIN_VALUE_FONT_SIZE));
+
   return (
-    <Card gap="xxs" onPress={onPress} style={useTileStyle(value)}>
+    <Card gap="xxs" onPress={onPress} style={useTileStyle(contentWidth)}>
       <Text variant="caption">{label}</Text>
       <FitText variant="heading" color={valueColor}>
         {value}
@@ -49,7 +51,7 @@ type ActionTileProps = { icon: IconName; label: string; onPress: () => void };
 
 export function ActionTile({ icon, label, onPress }: ActionTileProps) {
   return (
-    <Card gap="sm" onPress={onPress} style={useTileStyle()}>
+    <Card gap="sm" onPress={onPress} style={useTileStyle(MIN_ACTION_WIDTH)}>
       <IconTile icon={icon} />
       <Text variant="label">{label}</Text>
     </Card>
