@@ -41,6 +41,13 @@ body,
   flex-direction: column;
 }
 
+/* A field shows focus with its own border, and a modal focuses its first control on opening. */
+input,
+textarea,
+[aria-modal] [role='button'] {
+  outline: none;
+}
+
 /* Phones draw no permanent scrollbars. */
 * {
   scrollbar-width: none;

@@ -20,16 +20,29 @@ export type TableLayout = {
 };
 
 /** Sizes each column for its widest cell, in body text or, with `isCompact`, in caption text. */
-export function layOutTable(columns: readonly DataTableColumn[], rows: readonly (readonly string[])[], { fontScale, isCompact }: { fontScale: number; isCompact: boolean }): TableLayout {
+export function layOutTable(
+  columns: readonly DataTableColumn[],
+  rows: readonly (readonly string[])[],
+  { fontScale, isCompact }: { fontScale: number; isCompact: boolean },
+): TableLayout {
   const { fontSize } = isCompact ? typography.caption : typography.body;
 
   const sizedColumns = columns.map(({ title, type }, index) => {
     const isFigure = type ? type === 'figure' : index > 0;
     const headerWidths = title.split(' ').map(word => word.length * HEADER_CHARACTER_WIDTH);
-    const cellWidths = isFigure ? rows.map(row => estimateTextWidth(row[index] ?? '', fontSize)) : [MIN_TEXT_COLUMN_WIDTH * fontSize];
-    return { title, isFigure, width: Math.ceil(Math.max(...headerWidths, ...cellWidths) * fontScale) };
+    const cellWidths = isFigure
+      ? rows.map(row => estimateTextWidth(row[index] ?? '', fontSize))
+      : [MIN_TEXT_COLUMN_WIDTH * fontSize];
+    return {
+      title,
+      isFigure,
+      width: Math.ceil(Math.max(...headerWidths, ...cellWidths) * fontScale),
+    };
   });
-  const minWidth = sizedColumns.reduce((total, { width }) => total + width + COLUMN_GAP, 2 * spacing.card - COLUMN_GAP);
+  const minWidth = sizedColumns.reduce(
+    (total, { width }) => total + width + COLUMN_GAP,
+    2 * spacing.card - COLUMN_GAP,
+  );
 
   return { columns: sizedColumns, minWidth, isCompact };
 }

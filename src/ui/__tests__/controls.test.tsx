@@ -1,8 +1,20 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { Button, ChipGroup, PeriodStepper, PinKeypad, SearchField, SegmentedControl, SwitchRow, TextField } from '..';
+import {
+  Button,
+  ChipGroup,
+  PeriodStepper,
+  PinKeypad,
+  SearchField,
+  SegmentedControl,
+  SwitchRow,
+  TextField,
+} from '..';
 
-const OPTIONS = [{ value: 'today', label: 'Today' }, { value: 'week', label: 'Week' }];
+const OPTIONS = [
+  { value: 'today', label: 'Today' },
+  { value: 'week', label: 'Week' },
+];
 
 test.each(['loading', 'disabled'])('Button ignores presses while %s', propName => {
   const onPress = jest.fn();
@@ -13,7 +25,10 @@ test.each(['loading', 'disabled'])('Button ignores presses while %s', propName =
   expect(onPress).not.toHaveBeenCalled();
 });
 
-describe.each([['SegmentedControl', SegmentedControl], ['ChipGroup', ChipGroup]])('%s', (_name, Control) => {
+describe.each([
+  ['SegmentedControl', SegmentedControl],
+  ['ChipGroup', ChipGroup],
+])('%s', (_name, Control) => {
   test('checks only the selected option', () => {
     render(<Control label="Period" options={OPTIONS} value="week" onChange={jest.fn()} />);
 
@@ -71,7 +86,15 @@ test('PinKeypad passes the pressed digit to onDigit', () => {
 });
 
 test('PeriodStepper disables the next button at the end of the range', () => {
-  render(<PeriodStepper label="Jan 11 – 17" unit="week" isNextDisabled onPrevious={jest.fn()} onNext={jest.fn()} />);
+  render(
+    <PeriodStepper
+      label="Jan 11 – 17"
+      unit="week"
+      isNextDisabled
+      onPrevious={jest.fn()}
+      onNext={jest.fn()}
+    />,
+  );
 
   expect(screen.getByRole('button', { name: 'Next week' })).toBeDisabled();
 });

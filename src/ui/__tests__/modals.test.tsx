@@ -2,21 +2,41 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { ConfirmDialog, OptionSheet, Sheet, Text } from '..';
 
-const STAFF_OPTIONS = ['Zoë Adler', 'Maya', 'Jordan', 'Priya', 'Luis', 'Hana', 'Dana', 'Erin', 'Noah', 'Omar', 'Tess'].map(name => ({ value: name, label: name }));
+const STAFF_OPTIONS = [
+  'Zoë Adler',
+  'Maya',
+  'Jordan',
+  'Priya',
+  'Luis',
+  'Hana',
+  'Dana',
+  'Erin',
+  'Noah',
+  'Omar',
+  'Tess',
+].map(name => ({ value: name, label: name }));
 
 function pressAndroidBack(modalTitle: string) {
   fireEvent(screen.getByText(modalTitle), 'requestClose');
 }
 
 test('Sheet renders nothing while closed', () => {
-  render(<Sheet isOpen={false} title="Shift" onClose={jest.fn()}><Text>Content</Text></Sheet>);
+  render(
+    <Sheet isOpen={false} title="Shift" onClose={jest.fn()}>
+      <Text>Content</Text>
+    </Sheet>,
+  );
 
   expect(screen.queryByText('Content')).toBeNull();
 });
 
 test('Sheet closes on the Android back button', () => {
   const onClose = jest.fn();
-  render(<Sheet title="Shift" onClose={onClose}><Text>Content</Text></Sheet>);
+  render(
+    <Sheet title="Shift" onClose={onClose}>
+      <Text>Content</Text>
+    </Sheet>,
+  );
 
   pressAndroidBack('Shift');
 
@@ -25,7 +45,9 @@ test('Sheet closes on the Android back button', () => {
 
 test('ConfirmDialog cancels on the Android back button', () => {
   const onCancel = jest.fn();
-  render(<ConfirmDialog title="Void?" confirmLabel="Void" onConfirm={jest.fn()} onCancel={onCancel} />);
+  render(
+    <ConfirmDialog title="Void?" confirmLabel="Void" onConfirm={jest.fn()} onCancel={onCancel} />,
+  );
 
   pressAndroidBack('Void?');
 
@@ -34,7 +56,15 @@ test('ConfirmDialog cancels on the Android back button', () => {
 
 test('ConfirmDialog cannot be dismissed while its action runs', () => {
   const onCancel = jest.fn();
-  render(<ConfirmDialog isConfirming title="Void?" confirmLabel="Void" onConfirm={jest.fn()} onCancel={onCancel} />);
+  render(
+    <ConfirmDialog
+      isConfirming
+      title="Void?"
+      confirmLabel="Void"
+      onConfirm={jest.fn()}
+      onCancel={onCancel}
+    />,
+  );
 
   pressAndroidBack('Void?');
 
@@ -42,7 +72,15 @@ test('ConfirmDialog cannot be dismissed while its action runs', () => {
 });
 
 test('OptionSheet searches a long list, ignoring case, accents and word order', () => {
-  render(<OptionSheet title="Employee" options={STAFF_OPTIONS} value={null} onChange={jest.fn()} onClose={jest.fn()} />);
+  render(
+    <OptionSheet
+      title="Employee"
+      options={STAFF_OPTIONS}
+      value={null}
+      onChange={jest.fn()}
+      onClose={jest.fn()}
+    />,
+  );
 
   fireEvent.changeText(screen.getByLabelText('Search'), ' adler ZOE ');
 

@@ -14,17 +14,27 @@ function getContrastRatio(foreground: string, background: string): number {
 }
 
 test.each([
-  tones.neutral, tones.accent, tones.success, tones.warning, tones.danger,
+  tones.neutral,
+  tones.accent,
+  tones.success,
+  tones.warning,
+  tones.danger,
   { foreground: 'textSecondary', background: 'background' },
   { foreground: 'accentText', background: 'background' },
   { foreground: 'textOnDark', background: 'danger' },
   { foreground: 'textOnDark', background: 'badge' },
   { foreground: 'textSecondaryOnDark', background: 'primaryGradientEnd' },
   { foreground: 'accentOnDark', background: 'primaryGradientEnd' },
-] as const)('$foreground on $background has a contrast of at least 4.5', ({ foreground, background }) => {
-  expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
-});
+] as const)(
+  '$foreground on $background has a contrast of at least 4.5',
+  ({ foreground, background }) => {
+    expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
+  },
+);
 
-test.each(personPalette)('initials in $foreground on $background have a contrast of at least 4.5', ({ foreground, background }) => {
-  expect(getContrastRatio(foreground, background)).toBeGreaterThanOrEqual(4.5);
-});
+test.each(personPalette)(
+  'initials in $foreground on $background have a contrast of at least 4.5',
+  ({ foreground, background }) => {
+    expect(getContrastRatio(foreground, background)).toBeGreaterThanOrEqual(4.5);
+  },
+);

@@ -43,10 +43,17 @@ export function DataTable({ label, columns, rows, totals }: DataTableProps) {
           <Icon name="arrow-right" size={12} color="textSecondary" />
         </Inline>
       )}
-      <ScrollView horizontal scrollEnabled={isScrollable} tabIndex={isScrollable ? 0 : undefined} onLayout={onLayout}>
+      <ScrollView
+        horizontal
+        scrollEnabled={isScrollable}
+        tabIndex={isScrollable ? 0 : undefined}
+        onLayout={onLayout}
+      >
         <View role="table" aria-label={label} style={{ width: Math.max(width, layout.minWidth) }}>
           <HeaderRow layout={layout} />
-          {rows.map((cells, index) => <BodyRow key={index} layout={layout} cells={cells} />)}
+          {rows.map((cells, index) => (
+            <BodyRow key={index} layout={layout} cells={cells} />
+          ))}
           {totals && <BodyRow isTotals layout={layout} cells={totals} />}
         </View>
       </ScrollView>
@@ -62,7 +69,14 @@ function HeaderRow({ layout }: { layout: TableLayout }) {
   return (
     <View accessible role="row" style={styles.row}>
       {layout.columns.map(column => (
-        <Text key={column.title} role="columnheader" variant="overline" style={getCellStyle(column)}>{column.title}</Text>
+        <Text
+          key={column.title}
+          role="columnheader"
+          variant="overline"
+          style={getCellStyle(column)}
+        >
+          {column.title}
+        </Text>
       ))}
     </View>
   );
@@ -78,9 +92,21 @@ function BodyRow({ layout: { columns, isCompact }, cells, isTotals = false }: Bo
   return (
     <>
       <Divider inset={!isTotals} />
-      <View accessible role="row" aria-label={summary} style={[styles.row, isTotals && styles.totals]}>
+      <View
+        accessible
+        role="row"
+        aria-label={summary}
+        style={[styles.row, isTotals && styles.totals]}
+      >
         {columns.map((column, index) => (
-          <Text key={column.title} role="cell" variant={isTotals || index === columns.length - 1 ? strong : plain} color="text" tabular={column.isFigure} style={getCellStyle(column)}>
+          <Text
+            key={column.title}
+            role="cell"
+            variant={isTotals || index === columns.length - 1 ? strong : plain}
+            color="text"
+            tabular={column.isFigure}
+            style={getCellStyle(column)}
+          >
             {cells[index]}
           </Text>
         ))}

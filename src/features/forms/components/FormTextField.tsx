@@ -1,0 +1,38 @@
+import { useController, type FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from '../../../ui';
+import type { FieldBinding } from '../fieldBinding';
+
+export type FormTextFieldProps<Input extends FieldValues, Output> = FieldBinding<
+  Input,
+  Output,
+  string
+> &
+  Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'> & {
+    /** Makes the return key "Next". Typically `() => form.setFocus('phone')`. */
+    onNext?: () => void;
+  };
+
+export function FormTextField<Input extends FieldValues, Output>({
+  control,
+  name,
+  onNext,
+  ...textFieldProps
+}: FormTextFieldProps<Input, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  const returnKeyProps: Partial<TextFieldProps> = onNext
+    ? { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => onNext() }
+    : { returnKeyType: textFieldProps.multiline ? 'default' : 'done' };
+
+  return (
+    <TextField
+      {...returnKeyProps}
+      {...textFieldProps}
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+
+/**
+ * A form whose fields hold the schema's input and whose submit handler receives its output.
+ * It validates on submit, and on every change after that.
+ */
+export function useZodForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
+) {
+  return useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+}
