@@ -1,9 +1,13 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
 import { name as appName } from './app.json';
+import { App } from './src/app/App';
+import { createNativeServices } from './src/native/createNativeServices';
 
-AppRegistry.registerComponent(appName, () => App);
+// Also registers the background notification handler, which Android runs without mounting App.
+const services = createNativeServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);
