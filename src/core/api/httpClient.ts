@@ -4,6 +4,8 @@ import { ApiError, OFFLINE_ERROR_CODE, type ApiErrorBody } from '../errors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const GATEWAY_STATUSES = [502, 503, 504];
+// A server without its database can neither refresh nor write, so it counts as unreachable.
+const UNREACHABLE_ERROR_CODES = [OFFLINE_ERROR_CODE, 'service_unavailable'];
 
 export const httpClient = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
@@ -69,7 +71,7 @@ export function configureHttpClient(options: HttpClientOptions): void {
         throw error;
       }
       const apiError = convertToApiError(error);
-      options.onReachabilityChange(apiError.code !== OFFLINE_ERROR_CODE);
+      options.onReachabilityChange(!UNREACHABLE_ERROR_CODES.includes(apiError.code));
 
       // A late 401 for an earlier session's token must not end the current session.
       const sentAuthorization = error.config?.headers.Authorization;

@@ -9,8 +9,9 @@ export interface ScreenQuery<Data = unknown> {
   data: Data | undefined;
   dataUpdatedAt: number;
   error: Error | null;
+  isEnabled: boolean;
   isFetching: boolean;
-  refetch: () => Promise<unknown>;
+  refetch: () => Promise<{ error: Error | null }>;
 }
 
 interface QueryStateProps<Data> {

@@ -1,8 +1,10 @@
 import { createContext, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
+import { selectIsOnline, useConnectivityStore } from '../../stores/connectivity.store';
 import { ActionFooter, colors, KeyboardAvoidingContainer, spacing } from '../../ui';
 import type { ScreenQuery } from './QueryState';
+import { showToast } from './toasts';
 
 export interface ScreenBodyProps {
   /** The queries on screen. They drive pull to refresh and the offline banner's time. */
@@ -31,8 +33,15 @@ export function ScreenBody({
 
   async function refreshQueries(): Promise<void> {
     setIsRefreshing(true);
-    await Promise.all(queries.map(query => query.refetch()));
+    const results = await Promise.all(
+      queries.filter(query => query.isEnabled).map(query => query.refetch()),
+    );
     setIsRefreshing(false);
+
+    // The old data stays on screen, so without the offline banner nothing else reveals a failure.
+    if (results.some(result => result.error) && selectIsOnline(useConnectivityStore.getState())) {
+      showToast('error', 'Couldn’t refresh. Please try again.');
+    }
   }
 
   const scrollProps = {

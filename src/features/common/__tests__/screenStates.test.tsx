@@ -67,6 +67,15 @@ test('keeps the data and shows its time after a refresh times out', async () => 
   expect(screen.getByText('Maya')).toBeOnTheScreen();
 });
 
+test('reports a refresh that the server failed', async () => {
+  const { stub } = await renderLoadedScreen();
+
+  stub({ 'GET /me': createErrorResponse(500, 'internal_error') });
+  await pullToRefresh();
+
+  expect(await screen.findByText('Couldn’t refresh. Please try again.')).toBeOnTheScreen();
+});
+
 test('the banner adds the date when the data is not from today', async () => {
   const { queryClient, setIsOnline } = await renderLoadedScreen();
 
