@@ -100,3 +100,7 @@ class EmailDeliveryError(ApiError):
 class ServiceUnavailableError(ApiError):
     status_code = 503
     code = "service_unavailable"
+
+
+class DatabaseUnavailableError(ServiceUnavailableError):
+    code = "database_unavailable"

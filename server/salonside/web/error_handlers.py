@@ -10,7 +10,7 @@ from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
 from salonside.core.database import get_constraint_name
-from salonside.core.errors import ApiError, ConflictError, RateLimitError, ServiceUnavailableError
+from salonside.core.errors import ApiError, ConflictError, DatabaseUnavailableError, RateLimitError
 
 logger = logging.getLogger(__name__)
 
@@ -67,7 +67,7 @@ async def _handle_integrity_error(
 
 async def _handle_database_outage(_: Request, error: Exception) -> JSONResponse:
     logger.warning("The database is unavailable: %s", error)
-    return create_error_response(ServiceUnavailableError("The database is unavailable"))
+    return create_error_response(DatabaseUnavailableError("The database is unavailable"))
 
 
 async def _handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:

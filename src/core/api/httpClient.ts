@@ -5,7 +5,7 @@ import { ApiError, OFFLINE_ERROR_CODE, type ApiErrorBody } from '../errors';
 const REQUEST_TIMEOUT_MS = 15_000;
 const GATEWAY_STATUSES = [502, 503, 504];
 // A server without its database can neither refresh nor write, so it counts as unreachable.
-const UNREACHABLE_ERROR_CODES = [OFFLINE_ERROR_CODE, 'service_unavailable'];
+const UNREACHABLE_ERROR_CODES = [OFFLINE_ERROR_CODE, 'database_unavailable'];
 
 export const httpClient = axios.create({
   timeout: REQUEST_TIMEOUT_MS,

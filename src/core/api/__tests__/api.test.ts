@@ -76,7 +76,7 @@ test.each([
   ['no response', NETWORK_FAILURE, false],
   ["a proxy's 502", createProxyResponse(502), false],
   ["the API's own 502", createErrorResponse(502, 'email_refused'), true],
-  ['a database outage', createErrorResponse(503, 'service_unavailable'), false],
+  ['a database outage', createErrorResponse(503, 'database_unavailable'), false],
   ['a 200', {}, true],
 ])('reports reachability after %s', async (_name, response, expected) => {
   stubApi({ 'GET /me': response });
