@@ -4,5 +4,3 @@ export const signInFormSchema = z.object({
   storeCode: z.string().trim().toLowerCase().min(1, 'Enter your store code'),
   username: z.string().trim().toLowerCase().min(1, 'Enter your username'),
 });
-
-export type SignInFormValues = z.infer<typeof signInFormSchema>;
