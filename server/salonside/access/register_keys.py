@@ -16,10 +16,14 @@ def _hash_register_key(register_key: str) -> str:
     return hashlib.sha256(register_key.encode()).hexdigest()
 
 
+async def set_register_key(session: AsyncSession, store_id: UUID, register_key: str) -> None:
+    await session.merge(RegisterKey(store_id=store_id, key_hash=_hash_register_key(register_key)))
+
+
 async def rotate_register_key(session: AsyncSession, store_id: UUID) -> str:
     """Replace the store's key, and return the new one, which cannot be read again."""
     register_key = f"rk_{secrets.token_urlsafe(32)}"
-    await session.merge(RegisterKey(store_id=store_id, key_hash=_hash_register_key(register_key)))
+    await set_register_key(session, store_id, register_key)
     return register_key
 
 

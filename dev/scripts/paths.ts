@@ -1,0 +1,6 @@
+import path from 'node:path';
+
+export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
+export const SERVER_DIRECTORY = path.join(REPOSITORY_ROOT, 'server');
+export const PYTHON_EXECUTABLE = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+export const PREVIEW_CONFIG_FILE = path.join(REPOSITORY_ROOT, 'dev/preview/vite.config.mts');

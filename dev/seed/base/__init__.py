@@ -1,0 +1,1 @@
+"""The store, its staff, catalog, punches and sales, which the other areas build on."""
