@@ -53,6 +53,12 @@ textarea,
   scrollbar-width: none;
 }
 
+/* Phones draw no focus ring, and the app's fields show their own focused border. */
+input,
+textarea {
+  outline: none;
+}
+
 /*
  * The frame is the body, because modals are appended to it. Its transform makes it their
  * containing block, which keeps them inside the frame.
