@@ -26,8 +26,20 @@ def upgrade() -> None:
         sa.Column("clock_out", sa.DateTime(timezone=True), nullable=True),
         sa.Column("original_clock_in", sa.DateTime(timezone=True), nullable=True),
         sa.Column("original_clock_out", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("flagged_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "flag",
+            sa.Enum(
+                "none",
+                "over16Hours",
+                "endedByClockIn",
+                "endedByDeactivation",
+                name="timecardflag",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         postgresql.ExcludeConstraint(
             (sa.column("user_id"), "="),
@@ -50,6 +62,18 @@ def upgrade() -> None:
         "time_clock_entries_user_id_clock_out_clock_in_idx",
         "time_clock_entries",
         ["user_id", "clock_out", "clock_in"],
+    )
+    op.create_index(
+        "time_clock_entries_clock_in_idx",
+        "time_clock_entries",
+        ["clock_in"],
+        postgresql_where=sa.text("clock_out IS NULL"),
+    )
+    op.create_index(
+        "time_clock_entries_store_id_idx",
+        "time_clock_entries",
+        ["store_id"],
+        postgresql_where=sa.text("flag <> 'none'"),
     )
     op.create_table(
         "timecard_corrections",

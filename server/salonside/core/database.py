@@ -1,10 +1,11 @@
 """Connections, sessions and locks."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
+from typing import Any
 from uuid import UUID
 
 import psycopg
-from sqlalchemy import URL, func, make_url
+from sqlalchemy import URL, Executable, Row, func, make_url
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel import select
@@ -45,6 +46,13 @@ async def lock_store(session: AsyncSession, store_id: UUID) -> None:
     """
     lock_key = func.hashtextextended(str(store_id), 0)
     await session.exec(select(func.pg_advisory_xact_lock(lock_key)))
+
+
+async def fetch_rows(session: AsyncSession, statement: Executable) -> Sequence[Row[Any]]:
+    """Run a SQLAlchemy select of plain columns, which `session.exec` types only up to four."""
+    await session.flush()
+    connection = await session.connection()
+    return (await connection.execute(statement)).all()
 
 
 def get_constraint_name(error: IntegrityError) -> str:

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID, uuid4
 
@@ -7,6 +7,17 @@ from sqlmodel import CheckConstraint, Field, Index, column, func, text
 
 from salonside.core.clock import get_current_time
 from salonside.models.base import StoreOwned, create_enum_column
+
+MAX_ENTRY_DURATION = timedelta(hours=16)
+
+
+class TimecardFlag(StrEnum):
+    """Why an entry awaits a manager's review."""
+
+    NONE = "none"
+    OVER_16_HOURS = "over16Hours"
+    ENDED_BY_CLOCK_IN = "endedByClockIn"
+    ENDED_BY_DEACTIVATION = "endedByDeactivation"
 
 
 class TimecardAction(StrEnum):
@@ -23,6 +34,8 @@ class TimeClockEntry(StoreOwned, table=True):
     __table_args__ = (
         Index(None, "store_id", "clock_out", "clock_in"),
         Index(None, "user_id", "clock_out", "clock_in"),
+        Index(None, "clock_in", postgresql_where=text("clock_out IS NULL")),
+        Index(None, "store_id", postgresql_where=text("flag <> 'none'")),
         CheckConstraint("clock_out >= clock_in", name="order"),
         ExcludeConstraint(
             ("user_id", "="),
@@ -39,9 +52,25 @@ class TimeClockEntry(StoreOwned, table=True):
     # What the register sent. Corrections change only the two columns above.
     original_clock_in: datetime | None = None
     original_clock_out: datetime | None = None
-    flagged_at: datetime | None = None
-    reviewed_at: datetime | None = None
+    flag: TimecardFlag = Field(
+        default=TimecardFlag.NONE, sa_column=create_enum_column(TimecardFlag)
+    )
     deleted_at: datetime | None = None
+
+    @property
+    def is_overlong(self) -> bool:
+        return (self.clock_out or get_current_time()) - self.clock_in > MAX_ENTRY_DURATION
+
+    @property
+    def current_flag(self) -> TimecardFlag:
+        """The stored flag, or the one that the next run of the flagging job will store."""
+        if self.clock_out is None and self.deleted_at is None and self.is_overlong:
+            return TimecardFlag.OVER_16_HOURS
+        return self.flag
+
+    @property
+    def is_flagged(self) -> bool:
+        return self.current_flag is not TimecardFlag.NONE
 
 
 class TimecardCorrection(StoreOwned, table=True):
