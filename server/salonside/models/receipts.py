@@ -115,6 +115,10 @@ class ReceiptLine(ReceiptPart, table=True):
     taxable: bool
     commissionable: bool
 
+    @property
+    def subtotal(self) -> Decimal:
+        return self.qty * self.unit_price
+
 
 class Payment(ReceiptPart, table=True):
     __tablename__ = "payments"

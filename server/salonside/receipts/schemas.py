@@ -1,0 +1,140 @@
+from datetime import date
+from decimal import Decimal
+from uuid import UUID
+
+from pydantic import Field
+
+from salonside.access.people import PersonRead
+from salonside.core.field_types import (
+    Amount,
+    Money,
+    OptionalEmail,
+    OptionalName,
+    PastInstant,
+    Percent,
+    Timestamp,
+)
+from salonside.core.money import ZERO
+from salonside.core.schemas import ApiModel, ReadModel
+from salonside.models.catalog import ProductType
+from salonside.models.receipts import ApprovalStatus, PaymentMethod, ReceiptStatus
+
+MAX_QTY = 999
+MAX_LINE_COUNT = 100
+MAX_PAYMENT_COUNT = 20
+
+
+class ReceiptLineWrite(ApiModel):
+    product_id: UUID
+    qty: int = Field(ge=1, le=MAX_QTY)
+    unit_price: Amount
+
+
+class PaymentWrite(ApiModel):
+    method: PaymentMethod
+    amount: Amount
+    tip: Amount | None = None
+
+
+class ReceiptContents(ApiModel):
+    """What was sold, by whom, and how it was paid."""
+
+    employee_id: UUID
+    lines: list[ReceiptLineWrite] = Field(min_length=1, max_length=MAX_LINE_COUNT)
+    discount: Amount | None = None
+    payments: list[PaymentWrite] = Field(default_factory=list, max_length=MAX_PAYMENT_COUNT)
+
+    @property
+    def paid_total(self) -> Decimal:
+        return sum((payment.amount for payment in self.payments), ZERO)
+
+
+class RegisterReceiptWrite(ReceiptContents):
+    created_at: PastInstant | None = None
+    customer_name: OptionalName = None
+    customer_email: OptionalEmail = None
+    tax: Amount | None = Field(default=None, description="Omit it to apply the store's tax rate.")
+    is_open: bool = Field(default=False, description="Saves the receipt unpaid.")
+
+
+class ReceiptLineRead(ReadModel):
+    line_index: int
+    product_id: UUID
+    name: str
+    category: str
+    product_type: ProductType
+    qty: int
+    unit_price: Money
+    min_price: Money
+    subtotal: Money = Field(description="qty × unitPrice")
+    discount: Money = Field(description="This line's share of the receipt's discount")
+    line_total: Money
+    taxable: bool
+    commissionable: bool
+
+
+class PaymentRead(ReadModel):
+    method: PaymentMethod
+    amount: Money
+    tip: Money
+
+
+class ReceiptApprovalRead(ReadModel):
+    id: UUID
+    line_index: int
+    product_name: str
+    qty: int
+    line_total: Money
+    min_total: Money
+    status: ApprovalStatus
+    note: str | None
+    created_at: Timestamp
+    decided_by: UUID | None
+    decided_by_name: str | None
+    decided_at: Timestamp | None
+
+
+class ReceiptRead(ReadModel):
+    id: UUID
+    number: int
+    version: int
+    status: ReceiptStatus
+    employee_id: UUID
+    employee: PersonRead
+    customer_name: str | None
+    customer_email: str | None
+    created_at: Timestamp
+    business_date: date
+    subtotal: Money
+    discount: Money
+    tax_rate: Percent
+    tax: Money
+    total: Money
+    tip_total: Money
+    edited_at: Timestamp | None
+    void_reason: str | None
+    lines: list[ReceiptLineRead]
+    payments: list[PaymentRead]
+    approvals: list[ReceiptApprovalRead] = Field(
+        description="Newest first, including those from before a re-pricing"
+    )
+
+
+class HistoryLine(ReadModel):
+    name: str
+    qty: int
+    unit_price: Money
+
+
+class HistoryValues(ReadModel):
+    """The values before or after an action. Those that it left alone are null."""
+
+    status: ReceiptStatus | None = None
+    employee_id: UUID | None = None
+    lines: list[HistoryLine] | None = None
+    discount: Money | None = None
+    tax: Money | None = None
+    total: Money | None = None
+    payments: list[PaymentRead] | None = None
+    product_name: str | None = Field(default=None, description="The subject of a decision")
+    email: str | None = Field(default=None, description="The recipient of an email")
