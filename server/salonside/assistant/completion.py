@@ -1,0 +1,82 @@
+"""The last step of both parsers: fills in defaults and refuses queries that have no answer."""
+
+from salonside.assistant.query import (
+    QUALIFIERS_BY_INTENT,
+    Intent,
+    Metric,
+    Qualifier,
+    Query,
+    QuestionContext,
+    Ranking,
+    RefusalReason,
+)
+from salonside.core.periods import Period
+
+# An intent that is not listed describes the current state and needs no range.
+_DEFAULT_PERIODS = {
+    Intent.SALES: Period.TODAY,
+    Intent.RECEIPT_COUNT: Period.TODAY,
+    Intent.AVERAGE_TICKET: Period.TODAY,
+    Intent.PAYMENTS: Period.TODAY,
+    Intent.TIPS: Period.TODAY,
+    Intent.VOIDS: Period.TODAY,
+    Intent.DISCOUNTS: Period.TODAY,
+    Intent.SCHEDULE: Period.WEEK,
+    Intent.HOURS: Period.WEEK,
+    Intent.COMPARISON: Period.WEEK,
+    Intent.PAY: Period.PAY_PERIOD,
+    Intent.COMMISSION: Period.PAY_PERIOD,
+    Intent.TOP_STAFF: Period.MONTH,
+    Intent.TOP_PRODUCTS: Period.MONTH,
+    Intent.CATEGORIES: Period.MONTH,
+    Intent.PROFIT: Period.MONTH,
+}
+FUTURE_INTENTS = (Intent.SCHEDULE, Intent.TIME_OFF)
+RANKING_INTENTS = (Intent.TOP_STAFF, Intent.TOP_PRODUCTS)
+INTENTS_WITHOUT_ITEMS = (Intent.HOURS, Intent.PAY, Intent.TIPS, Intent.PAYMENTS, *FUTURE_INTENTS)
+
+
+def complete_query(query: Query, context: QuestionContext) -> Query:
+    if query.date_range and query.date_range.start_date > context.today:
+        if query.intent is Intent.HOURS:
+            query = query.model_copy(update={"intent": Intent.SCHEDULE, "metric": None})
+        elif query.intent not in (*FUTURE_INTENTS, Intent.BONUSES, Intent.STOCK):
+            return Query.create_refusal(RefusalReason.FORECAST)
+    if _has_unsupported_filter(query):
+        return Query.create_refusal(RefusalReason.UNSUPPORTED_DATA)
+
+    allowed_qualifiers = QUALIFIERS_BY_INTENT.get(query.intent, ())
+    changes: dict[str, object] = {
+        "qualifiers": tuple(each for each in allowed_qualifiers if each in query.qualifiers)
+    }
+    if query.intent in RANKING_INTENTS:
+        changes |= {"ranking": query.ranking or Ranking(), "metric": query.metric or Metric.SALES}
+    if query.date_range is None and (period := _get_default_period(query)):
+        date_range = context.calendar.get_period_range(period, context.today)
+        changes |= {"date_range": date_range, "is_default_range": True}
+    return query.model_copy(update=changes)
+
+
+def _get_default_period(query: Query) -> Period | None:
+    period = _DEFAULT_PERIODS.get(query.intent)
+    if Qualifier.CLOCKED_IN in query.qualifiers:
+        return Period.TODAY
+    if period is Period.TODAY and (Qualifier.BY_DAY in query.qualifiers or query.item):
+        return Period.MONTH
+    return period
+
+
+def _has_unsupported_filter(query: Query) -> bool:
+    """Whether an answer would have to ignore a name or a breakdown that the question has."""
+    if query.intent is Intent.COMPARISON and query.metric is None:
+        return True
+    if query.intent is Intent.STOCK:
+        return query.employee is not None
+    if Qualifier.BY_DAY in query.qualifiers and query.intent not in (
+        Intent.SALES,
+        Intent.RECEIPT_COUNT,
+        *FUTURE_INTENTS,
+    ):
+        return True
+
+    return query.item is not None and query.intent in INTENTS_WITHOUT_ITEMS
