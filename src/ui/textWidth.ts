@@ -19,3 +19,15 @@ export function estimateTextWidth(text: string, fontSize: number): number {
   );
   return emWidth * fontSize;
 }
+
+/** The average advance of a `bodyStrong` letter, in points. */
+const LETTER_WIDTH = 8.6;
+/** The narrowest space that a row leaves for its label, on a 320 pt screen. */
+const MAX_LABEL_WIDTH = 170;
+
+/** The width that a row's `label` needs so that no word breaks. A value beside it wraps first. */
+export function getMinLabelWidth(label: string, fontScale: number, minWidth: number): number {
+  const longestWordLength = Math.max(...label.split(/[\s-]/).map(word => word.length));
+  const width = Math.max(minWidth, longestWordLength * LETTER_WIDTH);
+  return Math.min(width * fontScale, MAX_LABEL_WIDTH);
+}

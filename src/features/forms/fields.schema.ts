@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { groupThousands } from '../../core/format';
 import { parseDecimal } from './parseDecimal';
 
+// The server's limits for a name, a percentage and an amount.
+const PERCENT_FRACTION_DIGITS = 4;
+const DEFAULT_MAX_TEXT_LENGTH = 80;
 const DEFAULT_MAX_AMOUNT = 9_999_999.99;
 const DEFAULT_MAX_INTEGER = 999_999;
 
@@ -11,12 +14,15 @@ function createTextSchema(maxLength: number) {
 }
 
 /** Trimmed text. `requiredMessage` says what to enter, e.g. "Enter a name". */
-export function createRequiredTextSchema(requiredMessage: string, maxLength = 100) {
+export function createRequiredTextSchema(
+  requiredMessage: string,
+  maxLength = DEFAULT_MAX_TEXT_LENGTH,
+) {
   return createTextSchema(maxLength).min(1, requiredMessage);
 }
 
 /** Trimmed text, or null when the field is blank. */
-export function createOptionalTextSchema(maxLength = 100) {
+export function createOptionalTextSchema(maxLength = DEFAULT_MAX_TEXT_LENGTH) {
   return createTextSchema(maxLength).transform(text => text || null);
 }
 
@@ -105,7 +111,7 @@ export function createPercentSchema(options?: DecimalOptions) {
     max: 100,
     isZeroAllowed: true,
     hasThreeDecimals: true,
-    fractionDigits: 2,
+    fractionDigits: PERCENT_FRACTION_DIGITS,
     ...options,
   });
 }

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, radii, sizes, spacing } from '../tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -49,6 +50,8 @@ export function FieldFrame({
 }
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
+
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
       <View style={styles.errorIcon}>

@@ -39,7 +39,7 @@ export function HeroCard({ overline, amount, badge, children, caption, action }:
       {children}
       {(caption || action) && (
         <Inline wrap gap="xs" justify="space-between">
-          <Text variant="caption" color="textSecondaryOnDark">
+          <Text variant="caption" color="textSecondaryOnDark" style={styles.caption}>
             {caption}
           </Text>
           {action && (
@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.85 },
   header: { minHeight: 24 },
   overline: { flex: 1 },
+  caption: { flexShrink: 1 },
   amount: { marginTop: spacing.xs },
 });

@@ -1,6 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../hooks/useFontScale';
+import { getMinLabelWidth } from '../textWidth';
 import { spacing, type ColorName } from '../tokens';
 import { Text } from './Text';
+
+/** Width at font scale 1 below which the value moves under the label. */
+const MIN_LABEL_WIDTH = 80;
 
 const EMPHASES = {
   muted: { variant: 'body', color: 'textSecondary' },
@@ -26,10 +31,11 @@ export function KeyValueRow({
   valueColor,
 }: KeyValueRowProps) {
   const { variant, color } = EMPHASES[emphasis];
+  const minWidth = getMinLabelWidth(label, useFontScale(), MIN_LABEL_WIDTH);
 
   return (
     <View accessible style={styles.row}>
-      <View style={styles.label}>
+      <View style={[styles.label, { minWidth }]}>
         <Text variant={variant} color={color}>
           {label}
         </Text>
@@ -56,6 +62,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.md,
   },
-  label: { flex: 1, minWidth: '50%' },
+  label: { flex: 1 },
   value: { flexShrink: 1 },
 });

@@ -1,22 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useFontScale } from '../hooks/useFontScale';
+import { getMinLabelWidth } from '../textWidth';
 import { colors, spacing, type ColorName, type Tone } from '../tokens';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** The value moves under the title when the title would be narrower than its longest word. */
-const TITLE_WIDTH_RANGE = { min: 96, max: 170 };
-/** The average advance of a `bodyStrong` letter, in points. */
-const TITLE_CHARACTER_WIDTH = 8.6;
-
-function getMinTitleWidth(title: string, fontScale: number): number {
-  const longestWordLength = Math.max(...title.split(/[\s-]/).map(word => word.length));
-  const width = Math.max(TITLE_WIDTH_RANGE.min, longestWordLength * TITLE_CHARACTER_WIDTH);
-  return Math.min(width * fontScale, TITLE_WIDTH_RANGE.max);
-}
+/** Width at font scale 1 below which the value moves under the title. */
+const MIN_TITLE_WIDTH = 96;
 
 export type ListRowProps = Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked'> & {
   title: string;
@@ -59,7 +52,9 @@ export function ListRow({
   disabled = false,
   ...accessibilityProps
 }: ListRowProps) {
-  const minWidth = getMinTitleWidth(title, useFontScale());
+  const fontScale = useFontScale();
+  const hasValues = Boolean(value || valueCaption || trailing);
+  const minWidth = hasValues ? getMinLabelWidth(title, fontScale, MIN_TITLE_WIDTH) : 0;
 
   const content = (
     <>
@@ -72,7 +67,7 @@ export function ListRow({
             </Text>
             {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
           </View>
-          {value || valueCaption || trailing ? (
+          {hasValues ? (
             <View style={styles.values}>
               {value ? (
                 <Text tabular variant="bodyStrong" color={valueColor}>

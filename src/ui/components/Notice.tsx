@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, radii, spacing, tones, type Tone } from '../tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -31,6 +32,7 @@ export function Notice({
   const { foreground, background } = tones[NOTICE_TONES[tone].tone];
   const style = [styles.notice, { backgroundColor: colors[background] }];
   const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? message : undefined);
 
   const content = (
     <>

@@ -11,7 +11,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SelectionProps<Value>) {
-  // Two segments share the width equally; more are sized by their labels so that they fit.
+  // Two segments share the width equally; more are sized by their labels and wrap.
   const flexBasis = options.length === 2 ? 0 : 'auto';
 
   return (
@@ -46,6 +46,7 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.lg,
     backgroundColor: colors.surfaceMuted,
@@ -54,7 +55,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xs,
     borderRadius: radii.md,
   },
