@@ -28,13 +28,15 @@ export function PinScreen({
     <AuthLayout>
       <LoginCard login={login} onChange={navigation.goBack} />
       {lockMinutes > 0 ? (
-        <EmptyState
-          icon="lock-clock"
-          tone="danger"
-          title="Account locked"
-          message={`Too many wrong PINs. Try again in ${formatCount(lockMinutes, 'minute')}, or ask your manager to reset your PIN.`}
-          action={<Button label="Enter a new PIN" variant="secondary" onPress={dismissLock} />}
-        />
+        <Stack>
+          <EmptyState
+            icon="lock-clock"
+            tone="danger"
+            title="Account locked"
+            message={`Too many wrong PINs. Try again in ${formatCount(lockMinutes, 'minute')}, or ask your manager to reset your PIN.`}
+            action={<Button label="Enter a new PIN" variant="secondary" onPress={dismissLock} />}
+          />
+        </Stack>
       ) : (
         <>
           <Stack gap="sm">

@@ -21,7 +21,7 @@ const STORE_LINKS = [
   {
     route: 'Catalog',
     title: 'Catalog',
-    subtitle: 'Services, products and prices',
+    subtitle: 'Services and products',
     icon: 'tag-outline',
   },
   {
