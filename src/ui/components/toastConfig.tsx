@@ -48,6 +48,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: colors.primary,
     boxShadow: `0 8px 24px -8px ${colors.backdrop}`,
+    // A toast covers the header, whose buttons must stay pressable.
+    pointerEvents: 'none',
   },
   text: { flex: 1, gap: spacing.xxs },
 });
