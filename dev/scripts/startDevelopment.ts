@@ -54,6 +54,7 @@ function checkPythonPackages(): void {
 }
 
 async function prepareDatabase(): Promise<void> {
+  console.log('Migrating and seeding the database. The first start takes up to a minute.');
   const child = startPythonModule(['dev.database', 'prepare', '--seed'], {
     DATABASE_URL: databaseUrl,
   });

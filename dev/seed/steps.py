@@ -7,6 +7,7 @@ The steps run on every start, so each adds only what is missing. An area adds a 
 from collections.abc import Awaitable, Callable, Sequence
 
 from dev.seed.base.catalog import seed_catalog
+from dev.seed.base.history import seed_history
 from dev.seed.base.staff import seed_staff
 from dev.seed.base.store import get_or_create_store
 from dev.seed.salon import Salon
@@ -18,7 +19,7 @@ from salonside.core.store_profile import current_store
 
 SeedStep = Callable[[Salon], Awaitable[None]]
 
-BASE_STEPS: list[SeedStep] = [seed_staff, seed_catalog]
+BASE_STEPS: list[SeedStep] = [seed_staff, seed_catalog, seed_history]
 AREA_STEPS: list[SeedStep] = []
 ALL_STEPS = BASE_STEPS + AREA_STEPS
 

@@ -36,5 +36,6 @@ async def restock_products(salon: Salon) -> None:
     """Return retail stock to its usual level, keeping any other change made in the app."""
     for item in RETAIL_PRODUCTS:
         product = await salon.session.get_one(Product, get_product_id(item.name))
+        await salon.session.refresh(product)
         values = ProductWrite.model_validate(product.model_dump() | {"stock": item.stock})
         await save_product(salon.session, salon.store.id, product.id, values)

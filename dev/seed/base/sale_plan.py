@@ -26,7 +26,7 @@ DISCOUNT_RATE = Decimal("0.10")
 class PlannedSale:
     time_after_clock_in: timedelta
     items: list[CatalogItem]
-    discount: Decimal
+    discount_rate: Decimal
     tip: Decimal
     payment_method: str
     customer_name: str | None
@@ -55,7 +55,6 @@ def choose_items(random: Random, member: StaffMember) -> list[CatalogItem]:
 
 def plan_sale(random: Random, member: StaffMember, time_after_clock_in: timedelta) -> PlannedSale:
     items = choose_items(random, member)
-    subtotal = sum(item.price for item in items)
     service_total = sum(item.price for item in items if item in SERVICES)
     first_name, last_name = random.choice(FIRST_NAMES), random.choice(LAST_NAMES)
     is_named = random.random() < 0.9
@@ -63,7 +62,7 @@ def plan_sale(random: Random, member: StaffMember, time_after_clock_in: timedelt
     return PlannedSale(
         time_after_clock_in=time_after_clock_in,
         items=items,
-        discount=subtotal * DISCOUNT_RATE if random.random() < 0.12 else Decimal(0),
+        discount_rate=DISCOUNT_RATE if random.random() < 0.12 else Decimal(0),
         tip=Decimal(round(service_total * random.choice(TIP_RATES))),
         payment_method=random.choices(
             list(PAYMENT_METHOD_WEIGHTS), list(PAYMENT_METHOD_WEIGHTS.values())
