@@ -7,6 +7,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from salonside.core.context import AppContext
 from salonside.notifications.push import push_new_notifications
+from salonside.schedule.reminders import send_shift_reminders
 from salonside.timecards.flags import flag_overlong_entries
 
 Job = Callable[[AppContext], Awaitable[None]]
@@ -14,6 +15,7 @@ Job = Callable[[AppContext], Awaitable[None]]
 JOB_INTERVALS: dict[Job, timedelta] = {
     flag_overlong_entries: timedelta(minutes=1),
     push_new_notifications: timedelta(seconds=2),
+    send_shift_reminders: timedelta(seconds=15),
 }
 
 
