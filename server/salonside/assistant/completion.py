@@ -37,10 +37,15 @@ INTENTS_WITHOUT_ITEMS = (Intent.HOURS, Intent.PAY, Intent.TIPS, Intent.PAYMENTS,
 
 
 def complete_query(query: Query, context: QuestionContext) -> Query:
+    if query.intent is Intent.STOCK and query.date_range:
+        # Only the current stock level is recorded.
+        if query.date_range.end_date < context.today:
+            return Query.create_refusal(RefusalReason.UNSUPPORTED_DATA)
+        query = query.model_copy(update={"date_range": None})
     if query.date_range and query.date_range.start_date > context.today:
         if query.intent is Intent.HOURS:
             query = query.model_copy(update={"intent": Intent.SCHEDULE, "metric": None})
-        elif query.intent not in (*FUTURE_INTENTS, Intent.BONUSES, Intent.STOCK):
+        elif query.intent not in (*FUTURE_INTENTS, Intent.BONUSES):
             return Query.create_refusal(RefusalReason.FORECAST)
     if _has_unsupported_filter(query):
         return Query.create_refusal(RefusalReason.UNSUPPORTED_DATA)

@@ -1,7 +1,9 @@
 """Reduces a question to its names, date expressions, concepts and unknown words."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import pairwise
 
 from salonside.assistant.parser.concepts import find_concepts
 from salonside.assistant.parser.date_expressions import DateExpression, extract_dates
@@ -9,11 +11,15 @@ from salonside.assistant.parser.entities import Mention, NameIndex
 from salonside.assistant.parser.small_talk import remove_small_talk
 from salonside.assistant.parser.vocabulary import FRAGMENT_WORDS, Concept
 from salonside.assistant.parser.words import (
+    CLAUSE_BOUNDARY,
     correct_spelling,
     is_known_word,
     split_words,
 )
 from salonside.assistant.query import Entity
+
+# Long enough to exclude Jared and Kimberly.
+_VERB_OR_ADVERB = re.compile(r"[a-z]{6,}ed|[a-z]{7,}ly")
 
 
 @dataclass(frozen=True)
@@ -47,5 +53,16 @@ def analyze_question(question: str, directory: Sequence[Entity]) -> Analysis:
     words = remove_small_talk(words)
     concepts = find_concepts(words)
     concepts |= {Concept(f"named_{mention.candidates[0].type}") for mention in mentions}
-    unknown_words = [word for word in words if not is_known_word(word)]
+    unknown_words = _find_unknown_words(words)
     return Analysis(" ".join(words), mentions, date_expressions, concepts, unknown_words)
+
+
+def _find_unknown_words(words: list[str]) -> list[str]:
+    """Return the words outside the vocabulary that could be a name or a subject."""
+    return [
+        word
+        for previous_word, word in pairwise([CLAUSE_BOUNDARY, *words])
+        if not (
+            is_known_word(word) or previous_word in ("we", "i") or _VERB_OR_ADVERB.fullmatch(word)
+        )
+    ]

@@ -242,7 +242,10 @@ RULES: tuple[tuple[str, Resolver], ...] = (
         rf"((the )?month of |{RELATIVE} )?(?P<name>{MONTH}(?! i\b)|q[1-4]){YEAR}",
         _resolve_month_or_quarter,
     ),
-    (rf"(the )?(?P<day>\d\d?){ORDINAL}( (of )?{RELATIVE} month)?", _resolve_day_of_month),
+    (
+        rf"(the )?(?P<day>\d\d?){ORDINAL}(?! half| week)( (of )?{RELATIVE} month)?",
+        _resolve_day_of_month,
+    ),
     (
         r"(?<!receipt )(?<!ticket )(?<!hit )(?<!over )(?P<year>20[1-9]\d)",
         lambda match, context: get_unit_range(

@@ -22,8 +22,14 @@ _NON_NAME_CONTEXT = re.compile(
     r"|\b(this|last|next|over the|in the) <(summer|autumn|winter|spring)>"
 )
 # A product or category with one of these names is read as the phrase instead.
-_RESERVED_NAMES = frozenset({"service", "product", "other", "tip", "gift card", "discount"})
-_ITEM_SYNONYMS = {"cut": "haircut", "lady": "women", "child": "kid", "children": "kid"}
+_RESERVED_NAMES = frozenset({"service", "product", "other", "tip", "discount"})
+_ITEM_SYNONYMS = {
+    "cut": "haircut",
+    "min": "minute",
+    "lady": "women",
+    "child": "kid",
+    "children": "kid",
+}
 _CONNECTIVES = frozenset({"and", "with", "of", "the", CLAUSE_BOUNDARY})
 
 
@@ -95,6 +101,9 @@ class NameIndex:
             return employees
         if {words[start], words[end - 1]} & _CONNECTIVES or CLAUSE_BOUNDARY in term:
             return []
+        # A gift card is a payment method unless it is being sold.
+        if term in ("gift", "gift card") and {"sell", "sold", "selling", "sale"}.isdisjoint(words):
+            return []
         # "Maya's cut" is her commission.
         if term == "cut" and start and words[start - 1] in {*self.employee_words, "her", "his"}:
             return []
@@ -147,5 +156,5 @@ def _create_aliases(words: list[str]) -> set[str]:
     if len(words) > 1:
         aliases |= {f"{first_name} {last_name}", f"{first_name} {last_name[0]}"}
     # A surname such as Day or Price needs the first name beside it.
-    aliases |= {word for word in words[1:] if len(word) > 1 and word not in KEYWORDS}
+    aliases |= {word for word in words[1:] if word[1:].isalpha() and word not in KEYWORDS}
     return aliases | {singularize_word(f"{alias}s") for alias in aliases}

@@ -30,6 +30,7 @@ _STAFF_INTENTS = (
     Intent.TOP_STAFF,
 )
 _ELLIPTICAL_RANKING = re.compile(r"\b(most|least|fewest|by \w+)( \|)?$")
+_WHO_DID_IT = re.compile(r"who \w+ (them|those|it|that)( \|)?$")
 _WHOLE_TEAM = re.compile(r"(what about|how about|and|for|now) everyone\b")
 
 
@@ -53,7 +54,15 @@ def create_base_query(analysis: Analysis, intent: Intent | None, previous: Query
     query = Query(intent=intent, metric=find_metric(intent, concepts))
     refers_to_item = Concept.ITEM_PRONOUN in concepts
     is_follow_up = Concept.FOLLOW_UP in concepts or refers_to_employee or refers_to_item
-    if previous is None or not is_follow_up:
+    if previous is None:
+        return query
+    if not is_follow_up:
+        # "Who was the top seller?" without a date continues in the period under discussion.
+        is_same_period = (
+            re.search(r"\b(was|were)\b", analysis.text) and not analysis.date_expressions
+        )
+        if is_same_period and intent is not Intent.STOCK and not previous.is_default_range:
+            return query.model_copy(update={"date_range": previous.date_range})
         return query
 
     inherited: dict[str, object] = {}
@@ -69,7 +78,7 @@ def create_base_query(analysis: Analysis, intent: Intent | None, previous: Query
 
 def _find_implied_intent(analysis: Analysis) -> Intent | None:
     """A first question without a topic, such as "Maya last week", is about sales."""
-    if analysis.concepts & _RANKING_CONCEPTS:
+    if analysis.concepts & _RANKING_CONCEPTS and Concept.COMPARISON not in analysis.concepts:
         return None if re.search(r"\b(what|which)\b", analysis.text) else Intent.TOP_STAFF
     is_bare_subject = analysis.subject_count > 0 and analysis.is_fragment
     return Intent.SALES if is_bare_subject or analysis.concepts & _MODIFIER_CONCEPTS else None
@@ -86,6 +95,8 @@ def _keeps_previous_intent(analysis: Analysis, intent: Intent | None, previous: 
     if intent is Intent.APPROVALS and previous.intent is Intent.TIME_OFF:
         # "Any declined?" after a question about time off stays on time off.
         return concepts.isdisjoint({Concept.APPROVALS, Concept.PENDING, *_SALES_CONCEPTS})
+    if intent is None and _WHO_DID_IT.match(analysis.text):
+        return previous.intent in _STAFF_INTENTS
     if intent is not None:
         return False
 

@@ -25,6 +25,7 @@ _INTENT_RULES: tuple[tuple[Intent, str], ...] = (
     (Intent.TIPS, "tips"),
     (Intent.COMMISSION, "commission"),
     (Intent.PAYMENTS, "payments/cash/card/gift_card"),
+    (Intent.HOURS, "hours quantity pay"),
     (Intent.PAY, "pay"),
     (Intent.STOCK, "stock/out_of_stock"),
     (Intent.STOCK, "low_stock !sales/hours/staff/receipts/average_ticket"),
@@ -58,6 +59,7 @@ _INTENT_RULES: tuple[tuple[Intent, str], ...] = (
         f"earnings named_employee/person_pronoun/staff !sales/retail/services !{_ITEM}",
     ),
     (Intent.AVERAGE_TICKET, "average"),
+    (Intent.SALES, f"quantity {_ITEM} past_tense !follow_up"),
     (Intent.SALES, "sales/performance/earnings/gross"),
 )
 

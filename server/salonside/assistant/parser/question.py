@@ -70,7 +70,9 @@ def parse_question(question: str, context: QuestionContext) -> Query:
 def _prefers_future(intent: Intent, concepts: set[Concept]) -> bool:
     """Past tense implies a past date, except in "did I publish" and "did she request"."""
     is_about_plans = not concepts.isdisjoint({Concept.PUBLICATION, Concept.REQUEST})
-    return intent in FUTURE_INTENTS and (is_about_plans or Concept.PAST_TENSE not in concepts)
+    return intent in (*FUTURE_INTENTS, Intent.STOCK) and (
+        is_about_plans or Concept.PAST_TENSE not in concepts
+    )
 
 
 def _apply_modifiers(query: Query, analysis: Analysis) -> Query:

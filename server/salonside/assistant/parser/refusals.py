@@ -37,7 +37,8 @@ def find_refusal(analysis: Analysis, intent: Intent | None) -> Query | None:
         return Query.create_refusal(RefusalReason.UNKNOWN_NAME, analysis.unknown_words[0])
     if _UNKNOWN_SUBJECT.search(text) or _is_name_mixture(analysis):
         return Query.create_refusal(RefusalReason.UNKNOWN_NAME)
-    if Concept.UNRESOLVED_DATE in concepts or _DATE_REMAINDER.search(text):
+    has_unresolved_date = Concept.UNRESOLVED_DATE in concepts or _DATE_REMAINDER.search(text)
+    if has_unresolved_date and Concept.LOW_STOCK not in concepts:
         return Query.create_refusal(RefusalReason.UNRESOLVED_DATE)
     if Concept.TIME_OF_DAY in concepts and intent is not Intent.SCHEDULE:
         return Query.create_refusal(RefusalReason.UNRESOLVED_DATE)

@@ -64,7 +64,7 @@ def _is_lead_in(clause: str, question: str) -> bool:
     return (
         len(words) > 2
         and not _FILTER.match(clause)
-        and _QUESTION_START.match(question) is not None
+        and bool(_QUESTION_START.match(question) or _REMARK_START.match(clause))
         and find_concepts(words).isdisjoint(_BLOCKING_CONCEPTS)
     )
 

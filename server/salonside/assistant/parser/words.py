@@ -30,6 +30,7 @@ _SUBSTITUTIONS = (
     (r"\b([a-z]{3,})(\d)", r"\1 \2"),
     (r"\b(\d+)(am|pm|days?|wks?|weeks?|hrs?|min|k)\b", r"\1 \2"),
     (r"(?<!the )\btill?\b", "through"),
+    (r"\b(how|what|who|where) r\b", r"\1 are"),
     (r"\bhair cut", "haircut"),
     (r"\bw/o\b", " without "),
     (r"\bp ?[/n] ?l\b", " profit "),
@@ -78,9 +79,10 @@ def correct_spelling(word: str, employee_words: set[str], item_words: set[str]) 
     names |= {name for name in employee_words if sorted(name) == sorted(word)}
     if correction := _find_closest_word(word, names | item_words | KEYWORDS):
         return [correction]
-    for index in range(3, len(word) - 2):
+    for index in range(3, len(word) - 1):
         parts = [singularize_word(word[:index]), word[index:]]
-        if all(part in KEYWORDS or part in item_words for part in parts):
+        is_keyword_pair = KEYWORDS.issuperset(parts) and len(parts[1]) > 2
+        if is_keyword_pair or item_words.issuperset(parts):
             return parts
     return [word]
 
@@ -100,6 +102,8 @@ def _find_closest_word(word: str, candidates: Iterable[str]) -> str | None:
 
 def _is_typo(typed: str, expected: str) -> bool:
     """A substitution in a short word is not a typo: it would turn "Carl" into "card"."""
+    if len(typed) >= 4 and typed == expected[0] + re.sub("[aeiou]", "", expected[1:]):
+        return True
     distance = OSA.distance(typed, expected)
     if distance > 2:
         return False
