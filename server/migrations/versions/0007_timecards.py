@@ -40,6 +40,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("is_corrected", sa.Boolean(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         postgresql.ExcludeConstraint(
             (sa.column("user_id"), "="),

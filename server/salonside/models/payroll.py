@@ -29,12 +29,15 @@ class PayStatement(StoreOwned, table=True):
     user_id: UUID = Field(foreign_key="users.id", primary_key=True)
     start_date: date = Field(primary_key=True)
     worked_minutes: int
+    receipt_count: int
     sales_total: Decimal
     tip_total: Decimal
     hourly_pay: Decimal
     commission: Decimal
     bonus_total: Decimal
-    breakdown: dict[str, Any] = Field(sa_type=JSONB)
+    is_rate_missing: bool
+    # Serialized `PayDay` rows: the punches, receipts, bonuses and rates behind the figures.
+    days: list[dict[str, Any]] = Field(sa_type=JSONB)
 
 
 class PayAdjustment(StoreOwned, table=True):

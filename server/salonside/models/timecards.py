@@ -55,6 +55,7 @@ class TimeClockEntry(StoreOwned, table=True):
     flag: TimecardFlag = Field(
         default=TimecardFlag.NONE, sa_column=create_enum_column(TimecardFlag)
     )
+    is_corrected: bool = False  # A manager added the entry or changed its times.
     deleted_at: datetime | None = None
 
     @property

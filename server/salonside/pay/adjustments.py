@@ -14,6 +14,34 @@ from salonside.core.periods import DateRange
 from salonside.core.store_profile import StoreProfile
 from salonside.models.payroll import ClosedPayPeriod, PayAdjustment, PayStatement
 from salonside.pay.calculation import calculate_daily_pay
+from salonside.pay.schemas import AdjustmentRead
+
+
+async def load_adjustments(
+    session: AsyncSession, store: StoreProfile, pay_period: DateRange, user_id: UUID | None = None
+) -> dict[UUID, list[AdjustmentRead]]:
+    """Return the adjustments that are paid in `pay_period`, by user id, earliest first."""
+    statement = select(PayAdjustment).where(
+        PayAdjustment.store_id == store.id,
+        col(PayAdjustment.business_date).between(pay_period.start_date, pay_period.end_date),
+    )
+    if user_id:
+        statement = statement.where(PayAdjustment.user_id == user_id)
+
+    adjustments_by_user = defaultdict(list)
+    for adjustment in await session.exec(statement.order_by(col(PayAdjustment.created_at))):
+        source_period = store.calendar.get_pay_period_range(adjustment.source_start_date)
+        adjustments_by_user[adjustment.user_id].append(
+            AdjustmentRead(
+                id=adjustment.id,
+                date=adjustment.business_date,
+                amount=adjustment.amount,
+                cause=adjustment.cause,
+                source_start_date=source_period.start_date,
+                source_end_date=source_period.end_date,
+            )
+        )
+    return dict(adjustments_by_user)
 
 
 async def reconcile_closed_periods(

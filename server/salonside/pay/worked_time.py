@@ -4,16 +4,18 @@ from collections import Counter
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, literal_column
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from salonside.core.clock import get_current_time
 from salonside.core.periods import ONE_DAY, DateRange
 from salonside.core.store_profile import StoreProfile
-from salonside.models.timecards import TimeClockEntry
+from salonside.models.timecards import TimecardFlag, TimeClockEntry
 
 ONE_MINUTE = timedelta(minutes=1)
+# A literal, because a prepared statement's parameter cannot match the partial index.
+HAS_STORED_FLAG = col(TimeClockEntry.flag) != literal_column(f"'{TimecardFlag.NONE}'")
 
 
 def truncate_to_minute(instant: datetime) -> datetime:
@@ -42,6 +44,13 @@ def split_minutes_by_day(
         minutes_by_day[day] = (min(end, midnight) - start) // ONE_MINUTE
         day, start = day + ONE_DAY, midnight
     return minutes_by_day
+
+
+def is_entry_in_range(store: StoreProfile, entry: TimeClockEntry, date_range: DateRange) -> bool:
+    """Apply `build_entry_filter` to an entry that is already loaded."""
+    start, end = store.get_instant_bounds(date_range)
+    entry_end = get_entry_end(entry.clock_in, entry.clock_out)
+    return entry.clock_in < end and (entry_end > start or entry.clock_in == start)
 
 
 def build_entry_filter(
@@ -76,6 +85,20 @@ async def list_open_entries(
     statement = select(TimeClockEntry).where(
         TimeClockEntry.store_id == store_id,
         col(TimeClockEntry.clock_out).is_(None),
+        col(TimeClockEntry.deleted_at).is_(None),
+    )
+    if user_id:
+        statement = statement.where(TimeClockEntry.user_id == user_id)
+    return list(await session.exec(statement.order_by(col(TimeClockEntry.clock_in))))
+
+
+async def list_unsettled_entries(
+    session: AsyncSession, store_id: UUID, user_id: UUID | None = None
+) -> list[TimeClockEntry]:
+    """Return the entries of any date that are open or flagged, earliest first."""
+    statement = select(TimeClockEntry).where(
+        TimeClockEntry.store_id == store_id,
+        or_(col(TimeClockEntry.clock_out).is_(None), HAS_STORED_FLAG),
         col(TimeClockEntry.deleted_at).is_(None),
     )
     if user_id:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlmodel import col, or_, select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from salonside.core.clock import get_current_time
@@ -16,7 +16,7 @@ from salonside.models.stores import Store
 from salonside.models.timecards import MAX_ENTRY_DURATION, TimecardFlag, TimeClockEntry
 from salonside.models.users import Role, User
 from salonside.notifications.service import NotificationContent, notify_managers, notify_users
-from salonside.pay.worked_time import list_open_entries
+from salonside.pay.worked_time import list_open_entries, list_unsettled_entries
 
 FLAG_EXPLANATIONS = {
     TimecardFlag.OVER_16_HOURS: "ran for more than 16 hours",
@@ -60,11 +60,7 @@ async def flag_entry(
 
 async def list_flagged_entries(session: AsyncSession, store_id: UUID) -> list[TimeClockEntry]:
     """Return the entries of any date that await a manager's review, earliest first."""
-    statement = select(TimeClockEntry).where(
-        TimeClockEntry.store_id == store_id,
-        or_(TimeClockEntry.flag != TimecardFlag.NONE, col(TimeClockEntry.clock_out).is_(None)),
-    )
-    entries = await session.exec(statement.order_by(col(TimeClockEntry.clock_in)))
+    entries = await list_unsettled_entries(session, store_id)
     return [entry for entry in entries if entry.is_flagged]
 
 
