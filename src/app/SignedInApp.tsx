@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useSessionSync } from '../features/auth/useSessionSync';
+import { usePushNotifications } from '../features/notifications/usePushNotifications';
 import { RoleNavigator } from '../navigation/RoleNavigator';
 import { useLiveUpdates } from './useLiveUpdates';
 
@@ -8,6 +9,7 @@ import { useLiveUpdates } from './useLiveUpdates';
 export function SignedInApp(): ReactElement {
   useSessionSync();
   useLiveUpdates();
+  usePushNotifications();
 
   return <RoleNavigator />;
 }

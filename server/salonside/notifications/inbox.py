@@ -87,11 +87,17 @@ async def count_unread_updates(session: AsyncSession, caller: Caller) -> int:
 
 
 async def mark_as_read(
-    session: AsyncSession, caller: Caller, notification_id: UUID | None = None
+    session: AsyncSession,
+    caller: Caller,
+    notification_id: UUID | None = None,
+    *,
+    category: NotificationCategory | None = None,
 ) -> None:
-    """Mark `notification_id` as read, or every notification of `caller` if it is None."""
+    """Mark `notification_id` as read, or all of `caller`'s in `category` if it is None."""
     statement = update(Notification).where(
-        col(Notification.user_id) == caller.id, col(Notification.read_at).is_(None)
+        col(Notification.user_id) == caller.id,
+        col(Notification.read_at).is_(None),
+        _match_category(category),
     )
     if notification_id:
         statement = statement.where(col(Notification.id) == notification_id)

@@ -10,6 +10,7 @@ from salonside.models.notifications import NotificationType
 from salonside.notifications import inbox, preferences, push
 from salonside.notifications.schemas import (
     DeviceTokenWrite,
+    NotificationCategory,
     NotificationQuery,
     NotificationRead,
     PreferenceRead,
@@ -33,8 +34,10 @@ async def count_unread_notifications(session: SessionDep, caller: CallerDep) -> 
 
 
 @router.post("/notifications/read-all", status_code=204)
-async def mark_all_notifications_read(session: SessionDep, caller: CallerDep) -> None:
-    await inbox.mark_as_read(session, caller)
+async def mark_all_notifications_read(
+    session: SessionDep, caller: CallerDep, category: NotificationCategory | None = None
+) -> None:
+    await inbox.mark_as_read(session, caller, category=category)
 
 
 @router.get("/notifications/{notification_id}")

@@ -68,6 +68,16 @@ async def test_read_all_affects_only_the_caller(context, manager, employee):
     assert (await get_unread_count(manager), await get_unread_count(employee)) == (0, 1)
 
 
+async def test_reading_all_sales_keeps_updates_unread(context, manager):
+    await create_notification(context, manager, "approvalRequested")
+    await create_notification(context, manager, "saleCompleted")
+
+    await manager.client.post("/notifications/read-all", params={"category": "sales"})
+
+    is_read = {item["type"]: bool(item["readAt"]) for item in await list_notifications(manager)}
+    assert is_read == {"approvalRequested": False, "saleCompleted": True}
+
+
 async def test_manager_cannot_read_the_notification_of_an_employee(context, manager, employee):
     await create_notification(context, employee)
     notification = (await list_notifications(employee))[0]
