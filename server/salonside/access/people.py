@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from salonside.core.errors import InvalidFieldError, NotFoundError
 from salonside.core.row_security import run_as_owner
 from salonside.core.schemas import ReadModel
+from salonside.core.text import fold_text
 from salonside.models.users import User, get_photo_url
 
 
@@ -36,6 +37,11 @@ async def load_people(
         user_id: PersonRead(id=user_id, name=name, photo_url=get_photo_url(photo_id))
         for user_id, name, photo_id in rows
     }
+
+
+async def list_active_users(session: AsyncSession, store_id: UUID) -> list[User]:
+    users = await session.exec(select(User).where(User.store_id == store_id, col(User.active)))
+    return sorted(users, key=lambda user: fold_text(user.name))
 
 
 async def get_user(session: AsyncSession, store_id: UUID, user_id: UUID) -> User:

@@ -28,16 +28,20 @@ class BonusRule(StoreOwned, table=True):
     name: str
     metric: BonusMetric = Field(sa_column=create_enum_column(BonusMetric))
     target: Decimal
-    amount: Decimal
     start_date: date
     end_date: date
+    amount: Decimal
     # Salary group ids. An empty list means everyone.
     applies_to: list[UUID] = Field(sa_column=Column(ARRAY(Uuid), nullable=False))
     announced_at: datetime | None = None
+    created_at: datetime = Field(default_factory=get_current_time)
 
 
 class BonusAward(StoreOwned, table=True):
-    """Counts toward pay on `business_date` while `revoked_at` is null."""
+    """Counts toward pay on `business_date` while `revoked_at` is null.
+
+    It keeps the goal that was reached, so that a later edit of its rule cannot take it away.
+    """
 
     __tablename__ = "bonus_awards"
     __table_args__ = (
@@ -49,6 +53,10 @@ class BonusAward(StoreOwned, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     rule_id: UUID = Field(foreign_key="bonus_rules.id")
     user_id: UUID = Field(foreign_key="users.id")
+    metric: BonusMetric = Field(sa_column=create_enum_column(BonusMetric))
+    target: Decimal
+    start_date: date
+    end_date: date
     amount: Decimal
     business_date: date
     earned_at: datetime = Field(default_factory=get_current_time)
