@@ -1,6 +1,6 @@
 """Base classes of request and response schemas."""
 
-from typing import Any, Generic, TypeVar
+from typing import Generic, TypeVar
 
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
@@ -35,8 +35,3 @@ class ErrorResponse(BaseModel):
     code: str
     message: str
     fields: dict[str, str] | None = None
-
-
-def get_sent_values(update: ApiModel) -> dict[str, Any]:
-    """Return the fields that a PATCH body names, including those it sets to null."""
-    return update.model_dump(exclude_unset=True)

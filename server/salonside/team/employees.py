@@ -1,32 +1,37 @@
+"""A manager's changes to the people of a store."""
+
 from uuid import UUID
 
-from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from salonside.access.login_sessions import revoke_user_sessions
+from salonside.access.people import get_user
 from salonside.auth.pin_hashing import hash_pin
+from salonside.auth.pins import set_pin
 from salonside.core.database import flush_or_raise, lock_store
-from salonside.core.errors import ConflictError
+from salonside.core.errors import ConflictError, NotFoundError
 from salonside.core.events import EventType, publish_event
 from salonside.core.settings import Settings
 from salonside.core.store_profile import StoreProfile
-from salonside.core.text import fold_text
-from salonside.models.salaries import FIRST_EFFECTIVE_DATE, SalaryAssignment
-from salonside.models.users import User
-from salonside.team.salary_groups import require_salary_group
-from salonside.team.schemas import EmployeeCreate
+from salonside.models.users import Role, User
+from salonside.team.assignments import assign_salary_group
+from salonside.team.deactivation import deactivate_user, require_another_manager
+from salonside.team.schemas import EmployeeCreate, EmployeeUpdate
 
 
 class UsernameTakenError(ConflictError):
     code = "username_taken"
 
-    def __init__(self, username: str) -> None:
+    def __init__(self, username: str | None) -> None:
         problem = f"The username {username!r} is already in use"
         super().__init__(problem, fields={"username": problem})
 
 
-async def list_active_users(session: AsyncSession, store_id: UUID) -> list[User]:
-    users = await session.exec(select(User).where(User.store_id == store_id, col(User.active)))
-    return sorted(users, key=lambda user: fold_text(user.name))
+async def get_employee(session: AsyncSession, store_id: UUID, user_id: UUID) -> User:
+    user = await get_user(session, store_id, user_id)
+    if user.deleted_at:
+        raise NotFoundError("User", user_id)
+    return user
 
 
 async def create_employee(
@@ -34,8 +39,8 @@ async def create_employee(
 ) -> User:
     pin_hash = await hash_pin(settings, values.pin)
     await lock_store(session, store.id)
-    if existing_user := await session.get(User, values.id):
-        return existing_user
+    if await session.get(User, values.id):
+        return await get_employee(session, store.id, values.id)
 
     user = User(
         id=values.id,
@@ -45,19 +50,51 @@ async def create_employee(
         role=values.role,
         pin_hash=pin_hash,
     )
+    await _save_user(session, user)
+    if values.salary_group_id:
+        today = store.get_today()
+        await assign_salary_group(session, store, user.id, values.salary_group_id, today)
+    return user
+
+
+async def update_employee(
+    session: AsyncSession,
+    settings: Settings,
+    store: StoreProfile,
+    user_id: UUID,
+    values: EmployeeUpdate,
+) -> User:
+    await lock_store(session, store.id)
+    user = await get_employee(session, store.id, user_id)
+    user.sqlmodel_update(values.model_dump(include={"name", "username"}, exclude_none=True))
+    await _save_user(session, user)
+
+    if "salary_group_id" in values.model_fields_set:
+        effective_date = values.effective_date or store.get_today()
+        await assign_salary_group(session, store, user.id, values.salary_group_id, effective_date)
+    if values.pin:
+        await set_pin(session, settings, user, values.pin)
+    if values.role and values.role is not user.role:
+        await _change_role(session, user, values.role)
+    if values.active:
+        user.active = True
+    elif values.active is False and user.active:
+        await deactivate_user(session, store, user)
+    return user
+
+
+async def _change_role(session: AsyncSession, user: User, role: Role) -> None:
+    await require_another_manager(session, user)
+    user.role = role
+    user.alert_email = None
+    await revoke_user_sessions(session, user)
+
+
+async def _save_user(session: AsyncSession, user: User) -> None:
     session.add(user)
     await flush_or_raise(
-        session, {"users_store_id_username_key": UsernameTakenError(values.username)}
+        session, {"users_store_id_username_key": UsernameTakenError(user.username)}
     )
-    if values.salary_group_id:
-        await require_salary_group(session, store.id, values.salary_group_id)
-        session.add(
-            SalaryAssignment(
-                store_id=store.id,
-                user_id=user.id,
-                effective_date=FIRST_EFFECTIVE_DATE,
-                salary_group_id=values.salary_group_id,
-            )
-        )
-    publish_event(session, EventType.EMPLOYEE_UPDATED, store.id, resource_id=user.id)
-    return user
+    publish_event(
+        session, EventType.EMPLOYEE_UPDATED, user.store_id, resource_id=user.id, user_id=user.id
+    )
