@@ -26,6 +26,7 @@ from salonside.core.settings import Settings, SettingsError, load_settings
 from salonside.core.text import normalize_identifier
 from salonside.main import create_api
 from salonside.models.users import Role, User
+from salonside.operations.crash_reports import list_crash_reports
 from salonside.stores.schemas import StoreCreate
 from salonside.stores.service import create_store, get_store_by_code
 from salonside.team.employees import create_employee
@@ -168,6 +169,24 @@ def run_rotate_register_key(code: TextOption) -> None:
             return f"Register key: {await rotate_register_key(session, store.id)}"
 
     run_command(rotate_key())
+
+
+@app.command("list-crash-reports")
+def run_list_crash_reports(limit: Annotated[int, typer.Option(min=1, max=1000)] = 20) -> None:
+    """Print the newest crash reports from the app."""
+
+    async def format_crash_reports() -> str:
+        async with open_transaction() as (session, _):
+            reports = await list_crash_reports(session, limit)
+        blocks = [
+            f"{report.created_at:%Y-%m-%d %H:%M} UTC | {report.error_name} | {report.app_version}"
+            f" | {report.operating_system} | {report.device_model} | install {report.install_id}"
+            f"\n{report.stack}"
+            for report in reports
+        ]
+        return "\n\n".join(blocks) or "No crash reports"
+
+    run_command(format_crash_reports())
 
 
 @app.command("export-openapi")

@@ -5,15 +5,19 @@ from datetime import UTC, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from salonside.bonuses.announcements import announce_started_rules
 from salonside.core.context import AppContext
 from salonside.notifications.push import push_new_notifications
+from salonside.operations.pruning import prune_old_rows
 from salonside.schedule.reminders import send_shift_reminders
 from salonside.timecards.flags import flag_overlong_entries
 
 Job = Callable[[AppContext], Awaitable[None]]
 
 JOB_INTERVALS: dict[Job, timedelta] = {
+    announce_started_rules: timedelta(minutes=1),
     flag_overlong_entries: timedelta(minutes=1),
+    prune_old_rows: timedelta(hours=1),
     push_new_notifications: timedelta(seconds=2),
     send_shift_reminders: timedelta(seconds=15),
 }

@@ -7,6 +7,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
+from salonside.account.photos import MAX_PHOTO_BYTES
 from salonside.core.context import AppContext
 from salonside.core.database import create_database_engine, create_session_factory
 from salonside.core.schemas import ErrorResponse
@@ -17,7 +18,11 @@ from salonside.jobs import create_scheduler
 from salonside.realtime.hub import EventHub
 from salonside.realtime.listener import listen_for_events
 from salonside.routers import ROUTERS
+from salonside.web.body_limit import MEGABYTE, BodyLimitMiddleware
 from salonside.web.error_handlers import register_error_handlers
+from salonside.web.request_log import RequestLogMiddleware, configure_logging
+
+MULTIPART_OVERHEAD_BYTES = 4096
 
 
 def create_api() -> FastAPI:
@@ -40,6 +45,12 @@ def create_api() -> FastAPI:
 
 def create_app(settings: Settings, email_sender: EmailSender, push_sender: PushSender) -> FastAPI:
     app = create_api()
+    app.add_middleware(
+        BodyLimitMiddleware,
+        max_bytes=MEGABYTE,
+        max_bytes_by_path={"/me/photo": MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES},
+    )
+    app.add_middleware(RequestLogMiddleware)
     app.state.engine = create_database_engine(settings)
     app.state.event_hub = EventHub()
     app.state.context = AppContext(
@@ -53,6 +64,7 @@ def create_production_app() -> FastAPI:
         settings = load_settings()
     except SettingsError as error:
         sys.exit(f"Salonside cannot start: {error}")
+    configure_logging()
     return create_app(settings, SmtpEmailSender(settings), NullPushSender())
 
 

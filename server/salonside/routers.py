@@ -7,6 +7,7 @@ from salonside.auth.routes import router as auth_router
 from salonside.bonuses.routes import router as bonuses_router
 from salonside.catalog.routes import router as catalog_router
 from salonside.notifications.routes import router as notifications_router
+from salonside.operations.routes import router as operations_router
 from salonside.pay.routes import router as pay_router
 from salonside.payroll.routes import router as payroll_router
 from salonside.realtime.routes import router as realtime_router
@@ -18,7 +19,6 @@ from salonside.team.routes import router as team_router
 from salonside.time_off.routes import router as time_off_router
 from salonside.timecards.routes import router as timecards_router
 from salonside.today.routes import router as today_router
-from salonside.web.health import router as health_router
 
 ROUTERS = [
     account_router,
@@ -27,8 +27,8 @@ ROUTERS = [
     auth_router,
     bonuses_router,
     catalog_router,
-    health_router,
     notifications_router,
+    operations_router,
     pay_router,
     payroll_router,
     realtime_router,

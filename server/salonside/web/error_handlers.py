@@ -1,7 +1,6 @@
 """Turns every failure into the body `{code, message, fields?}`."""
 
 import logging
-from http import HTTPStatus
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -11,6 +10,14 @@ from starlette.exceptions import HTTPException
 
 from salonside.core.database import get_constraint_name
 from salonside.core.errors import ApiError, ConflictError, DatabaseUnavailableError, RateLimitError
+
+# The errors that routing, authentication schemes and body parsing raise.
+HTTP_ERROR_CODES = {
+    401: "unauthorized",
+    404: "not_found",
+    405: "method_not_allowed",
+    413: "payload_too_large",
+}
 
 logger = logging.getLogger(__name__)
 
@@ -40,7 +47,7 @@ async def _handle_api_error(_: Request, error: ApiError) -> JSONResponse:
 
 
 async def _handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
-    body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
+    body = {"code": HTTP_ERROR_CODES.get(error.status_code, "bad_request"), "message": error.detail}
     return JSONResponse(body, error.status_code, error.headers)
 
 

@@ -1,0 +1,1 @@
+"""Running the server: health, crash reports and the pruning of old rows."""
