@@ -1,0 +1,7 @@
+import { queryRoots } from '../../core/queries';
+
+export const teamKeys = {
+  employees: [...queryRoots.employees, 'list'],
+  salaryGroups: [...queryRoots.salaryGroups, 'list'],
+  messages: [...queryRoots.messages, 'list'],
+} as const;
