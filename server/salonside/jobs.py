@@ -5,6 +5,7 @@ from datetime import UTC, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from salonside.approvals.alerts import email_overdue_approvals
 from salonside.bonuses.announcements import announce_started_rules
 from salonside.core.context import AppContext
 from salonside.notifications.push import push_new_notifications
@@ -16,6 +17,7 @@ Job = Callable[[AppContext], Awaitable[None]]
 
 JOB_INTERVALS: dict[Job, timedelta] = {
     announce_started_rules: timedelta(minutes=1),
+    email_overdue_approvals: timedelta(seconds=10),
     flag_overlong_entries: timedelta(minutes=1),
     prune_old_rows: timedelta(hours=1),
     push_new_notifications: timedelta(seconds=2),

@@ -152,6 +152,11 @@ def upgrade() -> None:
     )
     op.create_index("price_approvals_receipt_id_idx", "price_approvals", ["receipt_id"])
     op.create_index(
+        "price_approvals_store_id_decided_at_id_idx",
+        "price_approvals",
+        ["store_id", "decided_at", "id"],
+    )
+    op.create_index(
         "price_approvals_store_id_created_at_id_idx",
         "price_approvals",
         ["store_id", "created_at", "id"],

@@ -148,6 +148,7 @@ class PriceApproval(StoreOwned, table=True):
     __tablename__ = "price_approvals"
     __table_args__ = (
         Index(None, "store_id", "created_at", "id"),
+        Index(None, "store_id", "decided_at", "id"),
         Index(None, "store_id", postgresql_where=text("status = 'pending'")),
         CheckConstraint("(status = 'pending') = (decided_by IS NULL)", name="decision"),
     )
@@ -168,6 +169,10 @@ class PriceApproval(StoreOwned, table=True):
     decided_at: datetime | None = None
     note: str | None = None
     alert_emailed_at: datetime | None = None
+
+    @property
+    def shortfall(self) -> Decimal:
+        return self.min_total - self.line_total
 
 
 class ReceiptHistoryEntry(StoreOwned, table=True):

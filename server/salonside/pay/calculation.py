@@ -8,7 +8,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, and_, func, select
+from sqlalchemy import ColumnElement, Row, Subquery, and_, func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -78,6 +78,21 @@ def build_receipt_filter(
     return and_(condition, col(Receipt.employee_id) == user_id) if user_id else condition
 
 
+def build_receipt_rate_condition(rate: Subquery) -> ColumnElement[bool]:
+    """Join each receipt to the row of `build_rate_subquery` that was in force for it."""
+    return and_(
+        rate.c.user_id == col(Receipt.employee_id),
+        rate.c.start_date <= col(Receipt.business_date),
+        rate.c.next_date > col(Receipt.business_date),
+    )
+
+
+def build_commission_column(rate: Subquery, currency: str) -> ColumnElement[Decimal]:
+    """Return one receipt's commission at `rate`, or zero if its employee has no rate."""
+    commission = col(Receipt.commissionable_total) * rate.c.commission_pct * ONE_PERCENT
+    return func.coalesce(round_money_in_sql(commission, currency), ZERO)
+
+
 def build_award_filter(
     store_id: UUID, date_range: DateRange, user_id: UUID | None
 ) -> ColumnElement[bool]:
@@ -137,22 +152,16 @@ async def _sum_receipts(
     """Return user id, date, receipt count, sales, commission and tips per person and day."""
     rate = build_rate_subquery(store.id)
     employee_id, business_date = col(Receipt.employee_id), col(Receipt.business_date)
-    commission = col(Receipt.commissionable_total) * rate.c.commission_pct * ONE_PERCENT
-    is_rate_in_force = and_(
-        rate.c.user_id == employee_id,
-        rate.c.start_date <= business_date,
-        rate.c.next_date > business_date,
-    )
     statement = (
         select(
             employee_id,
             business_date,
             func.count(),
             func.sum(col(Receipt.subtotal) - col(Receipt.discount)),
-            func.coalesce(func.sum(round_money_in_sql(commission, store.currency)), ZERO),
+            func.sum(build_commission_column(rate, store.currency)),
             func.sum(col(Receipt.tip_total)),
         )
-        .outerjoin_from(Receipt, rate, is_rate_in_force)
+        .outerjoin_from(Receipt, rate, build_receipt_rate_condition(rate))
         .where(build_receipt_filter(store.id, date_range, user_id))
         .group_by(employee_id, business_date)
     )

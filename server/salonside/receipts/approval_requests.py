@@ -38,7 +38,7 @@ async def request_approvals(
     await notify_managers(session, store.id, *contents)
 
 
-def describe_approval(approval: PriceApproval, currency: str) -> str:
+def _describe_approval(approval: PriceApproval, currency: str) -> str:
     """Return "2 × Balayage at $280.00 (minimum $360.00)"."""
     qty_prefix = f"{approval.qty} × " if approval.qty > 1 else ""
     return (
@@ -51,7 +51,7 @@ def _build_notification(approval: PriceApproval, currency: str) -> NotificationC
     return NotificationContent(
         type=NotificationType.APPROVAL_REQUESTED,
         title_template="{name} needs a price approval",
-        body=describe_approval(approval, currency),
+        body=_describe_approval(approval, currency),
         subject_user_id=approval.requested_by,
         resource_id=approval.id,
     )

@@ -6,10 +6,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from salonside.core.events import Audience, EventType, publish_event
 from salonside.core.money import format_money
+from salonside.core.periods import DateRange
 from salonside.core.store_profile import StoreProfile
 from salonside.models.notifications import NotificationType
 from salonside.models.receipts import Receipt
 from salonside.notifications.service import NotificationContent, notify_managers
+from salonside.pay.adjustments import reconcile_closed_periods
 from salonside.receipts.records import ReceiptRecord
 from salonside.receipts.stock import adjust_stock
 
@@ -35,12 +37,29 @@ def publish_receipt_event(
         )
 
 
+async def update_pay(
+    session: AsyncSession,
+    store: StoreProfile,
+    receipt: Receipt,
+    *,
+    cause: str,
+    previous_employee_id: UUID | None = None,
+) -> None:
+    """Adjust the closed pay periods that `receipt` affects. `cause` completes "Receipt #12 …"."""
+    user_ids = {receipt.employee_id, previous_employee_id or receipt.employee_id}
+    date_range = DateRange(receipt.business_date, receipt.business_date)
+    await reconcile_closed_periods(
+        session, store, user_ids, date_range, f"Receipt #{receipt.number} {cause}"
+    )
+
+
 async def apply_completed_sale(
     session: AsyncSession, store: StoreProfile, record: ReceiptRecord
 ) -> None:
     """Call once, in the transaction that completes the receipt."""
     receipt = record.receipt
     await adjust_stock(session, store.id, sold_lines=record.lines)
+    await update_pay(session, store, receipt, cause="completed")
     content = NotificationContent(
         type=NotificationType.SALE_COMPLETED,
         title_template="New sale by {name}",

@@ -1,27 +1,34 @@
 from datetime import date
 from decimal import Decimal
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from salonside.access.people import PersonRead
 from salonside.core.field_types import (
+    CLEAN_TEXT,
     Amount,
+    Email,
+    LocalDate,
     Money,
     OptionalEmail,
     OptionalName,
     PastInstant,
     Percent,
+    Reason,
     Timestamp,
 )
 from salonside.core.money import ZERO
+from salonside.core.pagination import PageQuery
 from salonside.core.schemas import ApiModel, ReadModel
 from salonside.models.catalog import ProductType
-from salonside.models.receipts import ApprovalStatus, PaymentMethod, ReceiptStatus
+from salonside.models.receipts import ApprovalStatus, PaymentMethod, ReceiptAction, ReceiptStatus
 
 MAX_QTY = 999
 MAX_LINE_COUNT = 100
 MAX_PAYMENT_COUNT = 20
+MAX_RECEIPT_NUMBER = 2**31 - 1
 
 
 class ReceiptLineWrite(ApiModel):
@@ -55,6 +62,46 @@ class RegisterReceiptWrite(ReceiptContents):
     customer_email: OptionalEmail = None
     tax: Amount | None = Field(default=None, description="Omit it to apply the store's tax rate.")
     is_open: bool = Field(default=False, description="Saves the receipt unpaid.")
+
+
+class ReceiptEdit(ReceiptContents):
+    version: int = Field(description="The version that the manager read")
+    reason: Reason
+
+
+class ReceiptVoid(ApiModel):
+    reason: Reason
+
+
+class ReceiptEmail(ApiModel):
+    email: Email
+
+
+class ReceiptQuery(PageQuery):
+    start_date: LocalDate | None = None
+    end_date: LocalDate | None = None
+    number: int | None = Field(default=None, ge=0, le=MAX_RECEIPT_NUMBER)
+    employee_id: UUID | None = None
+    status: ReceiptStatus | None = None
+    customer: Annotated[str, Field(max_length=254), CLEAN_TEXT] | None = Field(
+        default=None,
+        description="Part of a name or email. Without startDate, it covers 90 days.",
+    )
+
+
+class ReceiptSummary(ReadModel):
+    id: UUID
+    number: int
+    status: ReceiptStatus
+    employee_id: UUID
+    employee: PersonRead
+    customer_name: str | None
+    created_at: Timestamp
+    total: Money
+    commission: Money | None = Field(description="Null unless the receipt is completed")
+    item_count: int
+    line_count: int
+    first_line_name: str
 
 
 class ReceiptLineRead(ReadModel):
@@ -131,6 +178,7 @@ class HistoryValues(ReadModel):
 
     status: ReceiptStatus | None = None
     employee_id: UUID | None = None
+    employee_name: str | None = None
     lines: list[HistoryLine] | None = None
     discount: Money | None = None
     tax: Money | None = None
@@ -138,3 +186,32 @@ class HistoryValues(ReadModel):
     payments: list[PaymentRead] | None = None
     product_name: str | None = Field(default=None, description="The subject of a decision")
     email: str | None = Field(default=None, description="The recipient of an email")
+
+
+class HistoryEntryRead(ReadModel):
+    id: UUID
+    action: ReceiptAction
+    actor: PersonRead | None = Field(description="Null for the register")
+    reason: str | None
+    before: HistoryValues
+    after: HistoryValues
+    created_at: Timestamp
+
+
+class ReceiptDetail(ReceiptRead):
+    commissionable_total: Money
+    commission_pct: Percent | None = Field(description="Null if the employee had no pay rate")
+    commission: Money | None = Field(description="Null unless the receipt is completed")
+    history: list[HistoryEntryRead] = Field(description="Newest first")
+
+
+class ReceiptPreview(ReadModel):
+    line_subtotals: list[Money]
+    subtotal: Money
+    discount: Money
+    tax: Money
+    total: Money
+    unallocated_amount: Money = Field(description="total − payments; negative when overpaid")
+    balancing_amounts: list[Money | None] = Field(
+        description="For each payment, the amount that would leave nothing unallocated, if any"
+    )

@@ -1,18 +1,6 @@
 import asyncio
 
-import pytest
-
 from tests.support.salon import build_line, build_receipt_body, create_id, read_json
-
-
-@pytest.fixture
-async def shampoo(salon):
-    return await salon.create_product("Shampoo", product_type="retail", price="20.00", stock=10)
-
-
-@pytest.fixture
-async def balayage(salon):
-    return await salon.create_product("Balayage", price="200.00", min_price="180.00")
 
 
 async def test_business_date_is_the_local_date(salon, employee, shampoo, travel_to):

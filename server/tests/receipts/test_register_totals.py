@@ -1,15 +1,12 @@
 import pytest
 
+from tests.support.receipts import pay_by_card
 from tests.support.salon import build_line, build_receipt_body, read_json
 
 
 @pytest.fixture
 async def taxed_salon(create_salon):
     return await create_salon(tax_rate="8.875")
-
-
-def pay_by_card(amount, **values):
-    return [{"method": "card", "amount": amount, **values}]
 
 
 async def test_discount_remainder_goes_to_the_earliest_line(salon, employee):

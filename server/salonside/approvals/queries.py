@@ -1,0 +1,75 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlmodel import col, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from salonside.access.people import load_people
+from salonside.approvals.schemas import ApprovalQuery, ApprovalRead
+from salonside.core.errors import NotFoundError
+from salonside.core.pagination import fetch_page
+from salonside.core.schemas import Page
+from salonside.models.receipts import ApprovalStatus, PriceApproval, Receipt
+from salonside.receipts.views import dump_approval
+
+IS_PENDING = col(PriceApproval.status) == ApprovalStatus.PENDING
+
+
+async def get_approval(session: AsyncSession, store_id: UUID, approval_id: UUID) -> PriceApproval:
+    approval = await session.get(PriceApproval, approval_id)
+    if approval is None or approval.store_id != store_id:
+        raise NotFoundError("Approval", approval_id)
+    return approval
+
+
+async def count_pending_approvals(session: AsyncSession, store_id: UUID) -> int:
+    statement = select(func.count()).where(PriceApproval.store_id == store_id, IS_PENDING)
+    return (await session.exec(statement)).one()
+
+
+async def list_approvals(
+    session: AsyncSession, store_id: UUID, query: ApprovalQuery
+) -> Page[ApprovalRead]:
+    """Return the newest first: by decision if only decided ones match, otherwise by request."""
+    statement = select(PriceApproval).where(PriceApproval.store_id == store_id)
+    if query.status == "decided":
+        statement = statement.where(col(PriceApproval.decided_at).is_not(None))
+    elif query.status:
+        statement = statement.where(PriceApproval.status == ApprovalStatus(query.status))
+    includes_pending = query.status in {None, "pending"}
+    approvals, next_cursor = await fetch_page(
+        session,
+        statement,
+        query,
+        timestamp_column=col(
+            PriceApproval.created_at if includes_pending else PriceApproval.decided_at
+        ),
+        id_column=col(PriceApproval.id),
+    )
+    items = await load_approval_reads(session, store_id, approvals)
+    return Page(items=items, next_cursor=next_cursor)
+
+
+async def load_approval_reads(
+    session: AsyncSession, store_id: UUID, approvals: Sequence[PriceApproval]
+) -> list[ApprovalRead]:
+    select_numbers = select(Receipt.id, Receipt.number).where(
+        Receipt.store_id == store_id,
+        col(Receipt.id).in_({approval.receipt_id for approval in approvals}),
+    )
+    receipt_numbers = dict((await session.exec(select_numbers)).all())
+    user_ids = [
+        user_id
+        for approval in approvals
+        for user_id in (approval.requested_by, approval.decided_by)
+    ]
+    people = await load_people(session, store_id, user_ids)
+    return [
+        ApprovalRead(
+            **dump_approval(approval, people),
+            receipt_number=receipt_numbers[approval.receipt_id],
+            employee=people[approval.requested_by],
+            shortfall=approval.shortfall,
+        )
+        for approval in approvals
+    ]

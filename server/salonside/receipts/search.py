@@ -1,0 +1,109 @@
+"""Lists receipts. A page is one statement over plain columns, whatever its size."""
+
+from datetime import date, timedelta
+from functools import lru_cache
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Row
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
+
+from salonside.access.caller import Caller
+from salonside.core.errors import InvalidFieldError
+from salonside.core.pagination import fetch_page
+from salonside.core.periods import ONE_DAY
+from salonside.core.schemas import Page
+from salonside.core.store_profile import StoreProfile
+from salonside.core.text import fold_text
+from salonside.models.receipts import Receipt, ReceiptStatus
+from salonside.models.users import User, get_photo_url
+from salonside.pay.calculation import build_commission_column, build_receipt_rate_condition
+from salonside.pay.rates import build_rate_subquery
+from salonside.receipts.schemas import ReceiptQuery, ReceiptSummary
+
+# No index serves a substring search under row-level security, so a date range bounds its cost.
+DEFAULT_CUSTOMER_SEARCH_DAYS = 90
+
+
+async def list_receipts(
+    session: AsyncSession, caller: Caller, query: ReceiptQuery
+) -> Page[ReceiptSummary]:
+    """Return matching receipts, newest first. An employee gets only their own."""
+    statement = _build_summary_statement(caller.store.id, caller.store.currency)
+    rows, next_cursor = await fetch_page(
+        session,
+        statement.where(*_build_filters(caller, query)),
+        query,
+        timestamp_column=col(Receipt.created_at),
+        id_column=col(Receipt.id),
+    )
+    return Page(items=[_to_summary(row) for row in rows], next_cursor=next_cursor)
+
+
+# Building the statement takes longer than running it, and it depends on the store alone.
+@lru_cache(maxsize=256)
+def _build_summary_statement(store_id: UUID, currency: str) -> Select[Row[Any]]:
+    rate = build_rate_subquery(store_id)
+    statement: Select[Row[Any]] = Select(
+        col(Receipt.id),
+        col(Receipt.number),
+        col(Receipt.status),
+        col(Receipt.employee_id),
+        col(Receipt.customer_name),
+        col(Receipt.created_at),
+        col(Receipt.total),
+        col(Receipt.item_count),
+        col(Receipt.line_count),
+        col(Receipt.first_line_name),
+        col(User.name).label("employee_name"),
+        col(User.photo_id),
+        build_commission_column(rate, currency).label("commission"),
+    )
+    return (
+        statement.join_from(Receipt, User)
+        .outerjoin(rate, build_receipt_rate_condition(rate))
+        .where(Receipt.store_id == store_id)
+    )
+
+
+def _build_filters(caller: Caller, query: ReceiptQuery) -> list[ColumnElement[bool]]:
+    if query.start_date and query.end_date and query.end_date < query.start_date:
+        raise InvalidFieldError("endDate", f"Must not be before startDate {query.start_date}")
+    store = caller.store
+    filters = []
+    if employee_id := query.employee_id or (None if caller.is_manager else caller.id):
+        caller.require_access_to_user(employee_id)
+        filters.append(col(Receipt.employee_id) == employee_id)
+    # Bounds on created_at, the sort key, let the index scan stop at the end of the page.
+    if start_date := _resolve_start_date(store, query):
+        filters.append(col(Receipt.created_at) >= store.to_instant(start_date))
+    if query.end_date:
+        filters.append(col(Receipt.created_at) < store.to_instant(query.end_date + ONE_DAY))
+    if query.number is not None:
+        filters.append(col(Receipt.number) == query.number)
+    if query.status:
+        filters.append(col(Receipt.status) == query.status)
+    for word in fold_text(query.customer or "").split():
+        filters.append(col(Receipt.customer_search_text).contains(word, autoescape=True))
+    return filters
+
+
+def _resolve_start_date(store: StoreProfile, query: ReceiptQuery) -> date | None:
+    if query.start_date or not query.customer or query.number is not None:
+        return query.start_date
+    end_date = query.end_date or store.get_today()
+    return end_date - timedelta(days=DEFAULT_CUSTOMER_SEARCH_DAYS - 1)
+
+
+def _to_summary(row: Row[Any]) -> ReceiptSummary:
+    values = row._asdict()
+    values["employee"] = {
+        "id": values["employee_id"],
+        "name": values["employee_name"],
+        "photo_url": get_photo_url(values["photo_id"]),
+    }
+    if values["status"] is not ReceiptStatus.COMPLETED:
+        values["commission"] = None
+    return ReceiptSummary.model_validate(values)
