@@ -119,6 +119,7 @@ def upgrade() -> None:
         sa.Column("line_index", sa.Integer(), nullable=False),
         sa.Column("product_name", sa.String(), nullable=False),
         sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("unit_price", sa.Numeric(), nullable=False),
         sa.Column("line_total", sa.Numeric(), nullable=False),
         sa.Column("min_total", sa.Numeric(), nullable=False),
         sa.Column("requested_by", sa.Uuid(), nullable=False),

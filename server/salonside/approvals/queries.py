@@ -53,11 +53,21 @@ async def list_approvals(
 async def load_approval_reads(
     session: AsyncSession, store_id: UUID, approvals: Sequence[PriceApproval]
 ) -> list[ApprovalRead]:
-    select_numbers = select(Receipt.id, Receipt.number).where(
+    pending_count = (
+        select(func.count()).where(PriceApproval.receipt_id == Receipt.id, IS_PENDING)
+    ).scalar_subquery()
+    select_receipts = select(Receipt.id, Receipt.number, Receipt.status, pending_count).where(
         Receipt.store_id == store_id,
         col(Receipt.id).in_({approval.receipt_id for approval in approvals}),
     )
-    receipt_numbers = dict((await session.exec(select_numbers)).all())
+    receipt_fields = {
+        receipt_id: {
+            "receipt_number": number,
+            "receipt_status": status,
+            "receipt_pending_count": count,
+        }
+        for receipt_id, number, status, count in await session.exec(select_receipts)
+    }
     user_ids = [
         user_id
         for approval in approvals
@@ -67,7 +77,7 @@ async def load_approval_reads(
     return [
         ApprovalRead(
             **dump_approval(approval, people),
-            receipt_number=receipt_numbers[approval.receipt_id],
+            **receipt_fields[approval.receipt_id],
             employee=people[approval.requested_by],
             shortfall=approval.shortfall,
         )

@@ -55,5 +55,5 @@ async def open_approval_link(approval_id: UUID) -> str:
 
     It is public and reads no data.
     """
-    deep_link = f"salonside://approvals?approvalId={approval_id}"
+    deep_link = f"salonside://approvals/{approval_id}"
     return render_template("open_app.html", subject="Open Salonside", deep_link=deep_link)

@@ -7,6 +7,7 @@ from salonside.access.people import PersonRead
 from salonside.core.field_types import Money, OptionalReason
 from salonside.core.pagination import PageQuery
 from salonside.core.schemas import ApiModel
+from salonside.models.receipts import ReceiptStatus
 from salonside.receipts.schemas import ReceiptApprovalRead
 
 
@@ -24,6 +25,8 @@ class ApprovalDecision(ApiModel):
 class ApprovalRead(ReceiptApprovalRead):
     receipt_id: UUID
     receipt_number: int
+    receipt_status: ReceiptStatus
+    receipt_pending_count: int = Field(description="Pending approvals of the same receipt")
     requested_by: UUID
     employee: PersonRead = Field(description="Who rang the line")
     shortfall: Money = Field(description="minTotal − lineTotal")

@@ -158,6 +158,7 @@ class PriceApproval(StoreOwned, table=True):
     line_index: int
     product_name: str
     qty: int
+    unit_price: Decimal
     line_total: Decimal
     min_total: Decimal
     requested_by: UUID = Field(foreign_key="users.id")

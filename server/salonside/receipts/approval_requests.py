@@ -23,6 +23,7 @@ async def request_approvals(
             line_index=index,
             product_name=line.product.name,
             qty=line.qty,
+            unit_price=line.unit_price,
             line_total=line.line_total,
             min_total=line.min_total,
             requested_by=receipt.employee_id,

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from salonside.bonuses.awards import evaluate_bonuses
 from salonside.core.events import Audience, EventType, publish_event
 from salonside.core.money import format_money
 from salonside.core.periods import DateRange
@@ -43,11 +44,16 @@ async def update_pay(
     receipt: Receipt,
     *,
     cause: str,
+    is_correction: bool,
     previous_employee_id: UUID | None = None,
 ) -> None:
-    """Adjust the closed pay periods that `receipt` affects. `cause` completes "Receipt #12 …"."""
+    """Bring bonuses and closed periods up to date. `cause` completes "Receipt #12 …"."""
     user_ids = {receipt.employee_id, previous_employee_id or receipt.employee_id}
-    date_range = DateRange(receipt.business_date, receipt.business_date)
+    award_dates = await evaluate_bonuses(
+        session, store, user_ids, receipt.business_date, can_revoke=is_correction
+    )
+    affected_dates = [receipt.business_date, *award_dates]
+    date_range = DateRange(min(affected_dates), max(affected_dates))
     await reconcile_closed_periods(
         session, store, user_ids, date_range, f"Receipt #{receipt.number} {cause}"
     )
@@ -59,7 +65,7 @@ async def apply_completed_sale(
     """Call once, in the transaction that completes the receipt."""
     receipt = record.receipt
     await adjust_stock(session, store.id, sold_lines=record.lines)
-    await update_pay(session, store, receipt, cause="completed")
+    await update_pay(session, store, receipt, cause="completed", is_correction=False)
     content = NotificationContent(
         type=NotificationType.SALE_COMPLETED,
         title_template="New sale by {name}",

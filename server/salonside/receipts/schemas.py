@@ -1,4 +1,4 @@
-from datetime import date
+import datetime as dt
 from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
@@ -21,6 +21,7 @@ from salonside.core.field_types import (
 )
 from salonside.core.money import ZERO
 from salonside.core.pagination import PageQuery
+from salonside.core.periods import Period
 from salonside.core.schemas import ApiModel, ReadModel
 from salonside.models.catalog import ProductType
 from salonside.models.receipts import ApprovalStatus, PaymentMethod, ReceiptAction, ReceiptStatus
@@ -78,6 +79,8 @@ class ReceiptEmail(ApiModel):
 
 
 class ReceiptQuery(PageQuery):
+    period: Period | None = Field(default=None, description="Replaces startDate and endDate")
+    date: LocalDate | None = Field(default=None, description="Any day of `period`; default today")
     start_date: LocalDate | None = None
     end_date: LocalDate | None = None
     number: int | None = Field(default=None, ge=0, le=MAX_RECEIPT_NUMBER)
@@ -131,6 +134,7 @@ class ReceiptApprovalRead(ReadModel):
     line_index: int
     product_name: str
     qty: int
+    unit_price: Money = Field(description="As rung, before the receipt's discount")
     line_total: Money
     min_total: Money
     status: ApprovalStatus
@@ -151,7 +155,7 @@ class ReceiptRead(ReadModel):
     customer_name: str | None
     customer_email: str | None
     created_at: Timestamp
-    business_date: date
+    business_date: dt.date
     subtotal: Money
     discount: Money
     tax_rate: Percent

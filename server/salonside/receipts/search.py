@@ -69,18 +69,17 @@ def _build_summary_statement(store_id: UUID, currency: str) -> Select[Row[Any]]:
 
 
 def _build_filters(caller: Caller, query: ReceiptQuery) -> list[ColumnElement[bool]]:
-    if query.start_date and query.end_date and query.end_date < query.start_date:
-        raise InvalidFieldError("endDate", f"Must not be before startDate {query.start_date}")
     store = caller.store
     filters = []
     if employee_id := query.employee_id or (None if caller.is_manager else caller.id):
         caller.require_access_to_user(employee_id)
         filters.append(col(Receipt.employee_id) == employee_id)
     # Bounds on created_at, the sort key, let the index scan stop at the end of the page.
-    if start_date := _resolve_start_date(store, query):
+    start_date, end_date = _resolve_dates(store, query)
+    if start_date:
         filters.append(col(Receipt.created_at) >= store.to_instant(start_date))
-    if query.end_date:
-        filters.append(col(Receipt.created_at) < store.to_instant(query.end_date + ONE_DAY))
+    if end_date:
+        filters.append(col(Receipt.created_at) < store.to_instant(end_date + ONE_DAY))
     if query.number is not None:
         filters.append(col(Receipt.number) == query.number)
     if query.status:
@@ -90,11 +89,17 @@ def _build_filters(caller: Caller, query: ReceiptQuery) -> list[ColumnElement[bo
     return filters
 
 
-def _resolve_start_date(store: StoreProfile, query: ReceiptQuery) -> date | None:
-    if query.start_date or not query.customer or query.number is not None:
-        return query.start_date
-    end_date = query.end_date or store.get_today()
-    return end_date - timedelta(days=DEFAULT_CUSTOMER_SEARCH_DAYS - 1)
+def _resolve_dates(store: StoreProfile, query: ReceiptQuery) -> tuple[date | None, date | None]:
+    """Return the first and last date to search. None leaves that end open."""
+    if query.period:
+        period = store.calendar.get_period_range(query.period, query.date or store.get_today())
+        return period.start_date, period.end_date
+    if query.start_date and query.end_date and query.end_date < query.start_date:
+        raise InvalidFieldError("endDate", f"Must not be before startDate {query.start_date}")
+    if query.customer and not query.start_date and query.number is None:
+        last_date = query.end_date or store.get_today()
+        return last_date - timedelta(days=DEFAULT_CUSTOMER_SEARCH_DAYS - 1), query.end_date
+    return query.start_date, query.end_date
 
 
 def _to_summary(row: Row[Any]) -> ReceiptSummary:

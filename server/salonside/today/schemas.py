@@ -36,7 +36,16 @@ class ClockedInPerson(ReadModel):
     is_flagged: bool = Field(description="A probable missed clock-out")
 
 
+class StoreSetup(ReadModel):
+    """The first steps that a new store has taken."""
+
+    has_products: bool
+    has_staff: bool = Field(description="Anyone besides the caller")
+    has_receipts: bool = Field(description="On any date")
+
+
 class TodayRead(ReadModel):
+    setup: StoreSetup
     date: dt.date
     current_hour: int
     gross_sales: Money

@@ -16,7 +16,9 @@ from salonside.core.clock import get_current_time
 from salonside.core.money import ZERO, round_money
 from salonside.core.periods import DateRange
 from salonside.core.store_profile import StoreProfile
+from salonside.models.catalog import Product
 from salonside.models.receipts import Receipt
+from salonside.models.users import User
 from salonside.pay.calculation import build_receipt_filter
 from salonside.pay.worked_time import list_open_entries
 from salonside.receipts.schemas import ReceiptQuery
@@ -26,6 +28,7 @@ from salonside.today.schemas import (
     HourlySales,
     LastWeekComparison,
     StaffSales,
+    StoreSetup,
     TodayRead,
 )
 
@@ -54,6 +57,7 @@ async def get_today(session: AsyncSession, manager: Caller) -> TodayRead:
 
     gross_sales, net_sales = _sum_gross_sales(sales), _sum_net_sales(sales)
     return TodayRead(
+        setup=await _load_setup(session, manager),
         date=today,
         current_hour=local_now.hour,
         gross_sales=gross_sales,
@@ -71,6 +75,17 @@ async def get_today(session: AsyncSession, manager: Caller) -> TodayRead:
         ],
         latest_receipts=(await list_receipts(session, manager, latest_query)).items,
     )
+
+
+async def _load_setup(session: AsyncSession, manager: Caller) -> StoreSetup:
+    store_id = manager.store.id
+    statement = select(
+        select(Product.id).where(Product.store_id == store_id).exists(),
+        select(User.id).where(User.store_id == store_id, User.id != manager.id).exists(),
+        select(Receipt.id).where(Receipt.store_id == store_id).exists(),
+    )
+    has_products, has_staff, has_receipts = (await session.exec(statement)).one()
+    return StoreSetup(has_products=has_products, has_staff=has_staff, has_receipts=has_receipts)
 
 
 async def _load_sales(session: AsyncSession, store: StoreProfile, day: date) -> list[Sale]:

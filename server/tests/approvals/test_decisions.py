@@ -75,9 +75,10 @@ async def test_20_concurrent_decisions_give_one_success(salon, manager, argan_oi
 
 
 async def test_receipt_waits_for_all_of_its_approvals(manager, two_approval_receipt):
-    await post_decision(manager, two_approval_receipt["approvals"][0], "approved")
+    response = await post_decision(manager, two_approval_receipt["approvals"][0], "approved")
 
-    assert (await get_receipt(manager, two_approval_receipt))["status"] == "pendingApproval"
+    decided = read_json(response)
+    assert (decided["receiptStatus"], decided["receiptPendingCount"]) == ("pendingApproval", 1)
 
 
 async def test_concurrent_approvals_of_two_lines_complete_the_receipt_once(

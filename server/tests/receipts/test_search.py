@@ -40,6 +40,14 @@ async def test_date_range_includes_both_local_days(salon, manager, employee, sha
     assert await list_numbers(manager, startDate="2027-01-05", endDate="2027-01-06") == [3, 2]
 
 
+async def test_period_selects_the_range_that_contains_the_date(salon, manager, shampoo):
+    for day in ("02", "03", "04"):
+        await salon.create_receipt(manager, shampoo, at=f"2027-01-{day}T12:00")
+
+    assert await list_numbers(manager, period="week") == [3]
+    assert await list_numbers(manager, period="week", date="2026-12-28") == [2, 1]
+
+
 async def test_manager_filters_by_employee(salon, manager, employee, shampoo):
     await salon.create_receipt(employee, shampoo)
     await salon.create_receipt(manager, shampoo)

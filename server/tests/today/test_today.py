@@ -86,3 +86,9 @@ async def test_latest_receipts_are_todays_newest_first(salon, manager, employee,
         await salon.create_receipt(employee, haircut, at=f"2027-01-{local_time}")
 
     assert [item["number"] for item in (await get_today(manager))["latestReceipts"]] == [3, 2]
+
+
+async def test_setup_shows_what_a_new_store_lacks(manager, haircut):
+    setup = (await get_today(manager))["setup"]
+
+    assert setup == {"hasProducts": True, "hasStaff": False, "hasReceipts": False}

@@ -1,0 +1,22 @@
+import type { IconName, PillProps } from '../../ui';
+import type { PaymentMethod, ReceiptStatus } from './receipts.types';
+
+export const STATUS_PILLS: Record<ReceiptStatus, PillProps> = {
+  open: { label: 'Open', tone: 'neutral' },
+  pendingApproval: { label: 'Needs approval', tone: 'warning' },
+  completed: { label: 'Completed', tone: 'success' },
+  declined: { label: 'Declined', tone: 'danger' },
+  voided: { label: 'Voided', tone: 'danger' },
+};
+
+export const PAYMENT_METHODS: Record<PaymentMethod, { label: string; icon: IconName }> = {
+  card: { label: 'Card', icon: 'credit-card-outline' },
+  cash: { label: 'Cash', icon: 'cash' },
+  giftCard: { label: 'Gift card', icon: 'gift-outline' },
+  other: { label: 'Other', icon: 'wallet-outline' },
+};
+
+export function getFirstName(name: string): string {
+  // A deleted account's label, such as "Former employee 3", has no first name.
+  return name.startsWith('Former employee') ? name : (name.split(' ')[0] ?? name);
+}

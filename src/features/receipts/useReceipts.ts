@@ -1,0 +1,25 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { usePagedQuery, type PagedQuery } from '../../core/queries';
+import { receiptKeys } from './receipts.keys';
+import { receiptsService } from './receipts.service';
+import type { Receipt, ReceiptFilters, ReceiptSummary } from './receipts.types';
+
+/** Newest first. The server limits an employee to their own receipts. */
+export function useReceipts(
+  filters: ReceiptFilters,
+  options?: { enabled?: boolean; keepsPreviousItems?: boolean },
+): PagedQuery<ReceiptSummary> {
+  return usePagedQuery({
+    queryKey: receiptKeys.list(filters),
+    fetchPage: cursor => receiptsService.listReceipts(filters, cursor),
+    ...options,
+  });
+}
+
+export function useReceipt(receiptId: string): UseQueryResult<Receipt> {
+  return useQuery({
+    queryKey: receiptKeys.detail(receiptId),
+    queryFn: () => receiptsService.getReceipt(receiptId),
+  });
+}
