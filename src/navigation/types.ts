@@ -11,7 +11,7 @@ export type TabParamList = {
   Requests: { requestId?: string } | undefined;
   Account: undefined;
   Today: undefined;
-  Approvals: { approvalId?: string } | undefined;
+  Approvals: undefined;
   Team: undefined;
   More: undefined;
 };

@@ -19,6 +19,7 @@ export const colors = {
   textOnDark: '#FFFFFF',
   textSecondaryOnDark: '#D6CFBF',
   surfaceOnDark: 'rgba(255, 255, 255, 0.14)',
+  barOnDark: 'rgba(255, 255, 255, 0.28)',
   successOnDark: '#86D3A9',
   dangerOnDark: '#FFA3B5',
 

@@ -30,7 +30,10 @@ async def count_pending_approvals(session: AsyncSession, store_id: UUID) -> int:
 async def list_approvals(
     session: AsyncSession, store_id: UUID, query: ApprovalQuery
 ) -> Page[ApprovalRead]:
-    """Return the newest first: by decision if only decided ones match, otherwise by request."""
+    """Return the newest first: by decision if only decided ones match, otherwise by request.
+
+    `status=pending` is oldest first, so that a new request never moves the card being answered.
+    """
     statement = select(PriceApproval).where(PriceApproval.store_id == store_id)
     if query.status == "decided":
         statement = statement.where(col(PriceApproval.decided_at).is_not(None))
@@ -45,6 +48,7 @@ async def list_approvals(
             PriceApproval.created_at if includes_pending else PriceApproval.decided_at
         ),
         id_column=col(PriceApproval.id),
+        is_oldest_first=query.status == "pending",
     )
     items = await load_approval_reads(session, store_id, approvals)
     return Page(items=items, next_cursor=next_cursor)

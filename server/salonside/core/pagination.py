@@ -1,4 +1,4 @@
-"""Keyset pagination, newest first, over a timestamp and an id."""
+"""Keyset pagination over a timestamp and an id."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from datetime import datetime
@@ -6,7 +6,7 @@ from typing import TypeVar
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import literal, tuple_
+from sqlalchemy import asc, desc, literal, tuple_
 from sqlalchemy.orm import Mapped
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select, SelectOfScalar
@@ -47,13 +47,16 @@ async def fetch_page(
     *,
     timestamp_column: Mapped[datetime],
     id_column: Mapped[UUID],
+    is_oldest_first: bool = False,
 ) -> tuple[list[RowT], str | None]:
     """Return one page of `statement` and the next cursor. Rows must expose both columns."""
     sort_key = tuple_(timestamp_column, id_column)
     if query.cursor:
         timestamp, row_id = _decode_cursor(query.cursor)
-        statement = statement.where(sort_key < tuple_(literal(timestamp), literal(row_id)))
-    statement = statement.order_by(timestamp_column.desc(), id_column.desc())
+        last_key = tuple_(literal(timestamp), literal(row_id))
+        statement = statement.where(sort_key > last_key if is_oldest_first else sort_key < last_key)
+    direction = asc if is_oldest_first else desc
+    statement = statement.order_by(direction(timestamp_column), direction(id_column))
     rows = list(await session.exec(statement.limit(query.limit + 1)))
     if len(rows) <= query.limit:
         return rows, None

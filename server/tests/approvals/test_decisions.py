@@ -154,6 +154,15 @@ async def test_decided_list_is_ordered_by_decision(manager, approval, two_approv
     assert [item["status"] for item in items] == ["declined", "approved"]
 
 
+async def test_pending_list_pages_oldest_first(manager, approval, two_approval_receipt):
+    query = {"status": "pending", "limit": 1}
+    first_page = read_json(await manager.client.get("/approvals", params=query))
+
+    second_page = await list_approvals(manager, status="pending", cursor=first_page["nextCursor"])
+
+    assert [item["receiptNumber"] for item in first_page["items"] + second_page] == [1, 2, 2]
+
+
 async def test_pending_count_leaves_out_decided_approvals(manager, approval, two_approval_receipt):
     await post_decision(manager, approval, "approved")
 

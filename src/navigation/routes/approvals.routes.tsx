@@ -1,5 +1,16 @@
+import { ApprovalDetailScreen } from '../../screens/manager/ApprovalDetailScreen';
 import type { AreaRoutes } from '../areaRoutes';
 
-export type ApprovalsParamList = Record<never, never>;
+export type ApprovalsParamList = {
+  ApprovalDetail: { approvalId: string };
+};
 
-export const approvalsRoutes: AreaRoutes<ApprovalsParamList> = {};
+export const approvalsRoutes: AreaRoutes<ApprovalsParamList> = {
+  manager: {
+    ApprovalDetail: {
+      component: ApprovalDetailScreen,
+      title: 'Approval',
+      path: 'approvals/:approvalId',
+    },
+  },
+};
