@@ -136,6 +136,7 @@ export async function createTestStore(options: StoreOptions = {}) {
     manager,
     managerApi,
     register,
+    registerKey,
     createSalaryGroup,
     createEmployee,
     createProduct,
