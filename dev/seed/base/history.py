@@ -10,12 +10,12 @@ from dev.seed.base.punches import load_entries, seed_shift
 from dev.seed.base.sales import seed_sales
 from dev.seed.base.staff_data import STAFF, StaffMember
 from dev.seed.salon import Salon, get_user_id
+from salonside.access.people import list_active_users
 from salonside.catalog.service import list_products
 from salonside.core.periods import ONE_DAY, DateRange
 from salonside.core.row_security import run_as_owner
 from salonside.models.catalog import Product
 from salonside.models.notifications import Notification, NotificationType
-from salonside.team.employees import list_active_users
 
 HISTORY_DURATION = timedelta(days=90)
 
