@@ -29,3 +29,14 @@ def round_money_in_sql(amount: ColumnElement[Decimal], currency: str) -> ColumnE
 def format_money(amount: Decimal, currency: str) -> str:
     """Format `amount` for text that people read: "$1,353.50"."""
     return format_currency(round_money(amount, currency), currency, locale="en_US")
+
+
+def calculate_average(total: Decimal, count: int, currency: str) -> Decimal:
+    return round_money(total / count if count else ZERO, currency)
+
+
+def calculate_change_pct(value: Decimal | int, baseline: Decimal | int) -> int | None:
+    """Return the change in whole percent, or None where `baseline` is not positive."""
+    if baseline <= 0:
+        return None
+    return int((Decimal(value - baseline) * 100 / baseline).to_integral_value(ROUND_HALF_UP))

@@ -27,6 +27,14 @@ class PaymentMethod(StrEnum):
     OTHER = "other"
 
 
+PAYMENT_METHOD_LABELS = {
+    PaymentMethod.CASH: "Cash",
+    PaymentMethod.CARD: "Card",
+    PaymentMethod.GIFT_CARD: "Gift card",
+    PaymentMethod.OTHER: "Other",
+}
+
+
 class ApprovalStatus(StrEnum):
     PENDING = "pending"
     APPROVED = "approved"

@@ -17,7 +17,12 @@ from salonside.core.events import EventType
 from salonside.core.settings import Settings
 from salonside.core.store_profile import StoreProfile
 from salonside.core.templates import build_email
-from salonside.models.receipts import PaymentMethod, Receipt, ReceiptAction, ReceiptStatus
+from salonside.models.receipts import (
+    PAYMENT_METHOD_LABELS,
+    Receipt,
+    ReceiptAction,
+    ReceiptStatus,
+)
 from salonside.receipts.effects import publish_receipt_event
 from salonside.receipts.errors import require_status
 from salonside.receipts.history import add_history_entry
@@ -27,12 +32,6 @@ from salonside.receipts.schemas import HistoryValues
 logger = logging.getLogger(__name__)
 
 RECEIPT_EMAIL_LIMIT = RateLimit("receipt-email", max_request_count=60, window=timedelta(hours=1))
-PAYMENT_METHOD_LABELS = {
-    PaymentMethod.CASH: "Cash",
-    PaymentMethod.CARD: "Card",
-    PaymentMethod.GIFT_CARD: "Gift card",
-    PaymentMethod.OTHER: "Other",
-}
 
 
 async def email_receipt(

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 from uuid import UUID
 
 from sqlmodel import select
@@ -13,7 +13,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from salonside.access.caller import Caller
 from salonside.access.people import PersonRead, load_people
 from salonside.core.clock import get_current_time
-from salonside.core.money import ZERO, round_money
+from salonside.core.money import ZERO, calculate_average, calculate_change_pct
 from salonside.core.periods import DateRange
 from salonside.core.store_profile import StoreProfile
 from salonside.models.catalog import Product
@@ -63,7 +63,7 @@ async def get_today(session: AsyncSession, manager: Caller) -> TodayRead:
         gross_sales=gross_sales,
         net_sales=net_sales,
         receipt_count=len(sales),
-        average_ticket=round_money(net_sales / len(sales), store.currency) if sales else ZERO,
+        average_ticket=calculate_average(net_sales, len(sales), store.currency),
         comparison=await _compare_with_last_week(session, store, local_now, gross_sales),
         sales_by_hour=_group_by_hour(sales),
         top_staff=_rank_staff(sales, people),
@@ -114,10 +114,7 @@ async def _compare_with_last_week(
     day = local_now.date() - timedelta(weeks=1)
     sales = await _load_sales(session, store, day)
     baseline = _sum_gross_sales(sale for sale in sales if sale.local_time <= local_now.time())
-    change_pct = None
-    if baseline:
-        exact_change_pct = (gross_sales - baseline) * 100 / baseline
-        change_pct = int(exact_change_pct.to_integral_value(ROUND_HALF_UP))
+    change_pct = calculate_change_pct(gross_sales, baseline)
     return LastWeekComparison(date=day, gross_sales=baseline, change_pct=change_pct)
 
 

@@ -1,0 +1,41 @@
+"""The role that a session's transactions run under."""
+
+import pytest
+from sqlalchemy import text
+
+from salonside.core.row_security import AccessScope, DatabaseRole, restrict_session, run_as_owner
+
+
+@pytest.fixture
+async def session(context, salon):
+    async with context.session_factory() as session:
+        await restrict_session(session, AccessScope(DatabaseRole.EMPLOYEE, salon.store.id))
+        yield session
+
+
+async def get_role(session):
+    return await session.scalar(text("SELECT current_setting('role')"))
+
+
+async def test_role_survives_a_commit(session):
+    await get_role(session)
+
+    await session.commit()
+
+    assert await get_role(session) == "salonside_employee"
+
+
+async def test_owner_access_ends_with_its_block(session):
+    async with run_as_owner(session):
+        assert await get_role(session) == "none"
+
+    assert await get_role(session) == "salonside_employee"
+
+
+async def test_owner_access_ends_when_its_block_raises(session):
+    with pytest.raises(ZeroDivisionError):  # noqa: PT012 - the block is what is tested.
+        async with run_as_owner(session):
+            await get_role(session)
+            raise ZeroDivisionError
+
+    assert await get_role(session) == "salonside_employee"
