@@ -11,6 +11,7 @@ from dev.seed.base.history import seed_history
 from dev.seed.base.staff import seed_staff
 from dev.seed.base.store import get_or_create_store
 from dev.seed.salon import Salon
+from dev.seed.schedule import seed_schedule
 from dev.server.settings import create_development_settings
 from salonside.core.clock import get_current_time
 from salonside.core.database import create_database_engine, create_session_factory
@@ -20,7 +21,7 @@ from salonside.core.store_profile import current_store
 SeedStep = Callable[[Salon], Awaitable[None]]
 
 BASE_STEPS: list[SeedStep] = [seed_staff, seed_catalog, seed_history]
-AREA_STEPS: list[SeedStep] = []
+AREA_STEPS: list[SeedStep] = [seed_schedule]
 ALL_STEPS = BASE_STEPS + AREA_STEPS
 
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useSessionSync } from '../features/auth/useSessionSync';
 import { usePushNotifications } from '../features/notifications/usePushNotifications';
+import { useShiftReminders } from '../features/schedule/useShiftReminders';
 import { RoleNavigator } from '../navigation/RoleNavigator';
 import { useLiveUpdates } from './useLiveUpdates';
 
@@ -10,6 +11,7 @@ export function SignedInApp(): ReactElement {
   useSessionSync();
   useLiveUpdates();
   usePushNotifications();
+  useShiftReminders();
 
   return <RoleNavigator />;
 }

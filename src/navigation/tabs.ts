@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Role } from '../core/api';
 import { usePendingApprovalCount } from '../features/approvals/usePendingApprovalCount';
+import { usePendingTimeOffCount } from '../features/timeOff/useTimeOff';
 import { AccountTabScreen } from '../screens/employee/AccountTabScreen';
 import { BonusesScreen } from '../screens/employee/BonusesScreen';
 import { DashboardScreen } from '../screens/employee/DashboardScreen';
@@ -66,6 +67,7 @@ export const TABS_BY_ROLE: Record<Role, Tab[]> = {
       component: ManagerScheduleScreen,
       icon: 'calendar-month-outline',
       selectedIcon: 'calendar-month',
+      useBadgeCount: usePendingTimeOffCount,
     },
     {
       name: 'Team',

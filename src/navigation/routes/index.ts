@@ -10,7 +10,6 @@ import { payRoutes, type PayParamList } from './pay.routes';
 import { payrollRoutes, type PayrollParamList } from './payroll.routes';
 import { receiptsRoutes, type ReceiptsParamList } from './receipts.routes';
 import { reportsRoutes, type ReportsParamList } from './reports.routes';
-import { scheduleRoutes, type ScheduleParamList } from './schedule.routes';
 import { teamRoutes, type TeamParamList } from './team.routes';
 import { timeOffRoutes, type TimeOffParamList } from './timeOff.routes';
 
@@ -24,7 +23,6 @@ export type AreaParamList = AccountParamList &
   PayrollParamList &
   ReceiptsParamList &
   ReportsParamList &
-  ScheduleParamList &
   TeamParamList &
   TimeOffParamList;
 
@@ -39,7 +37,6 @@ const AREAS = [
   payrollRoutes,
   receiptsRoutes,
   reportsRoutes,
-  scheduleRoutes,
   teamRoutes,
   timeOffRoutes,
 ];

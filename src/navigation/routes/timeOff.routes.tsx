@@ -1,5 +1,12 @@
+import { TimeOffFormScreen } from '../../screens/employee/TimeOffFormScreen';
 import type { AreaRoutes } from '../areaRoutes';
 
-export type TimeOffParamList = Record<never, never>;
+export type TimeOffParamList = {
+  TimeOffForm: { date?: string } | undefined;
+};
 
-export const timeOffRoutes: AreaRoutes<TimeOffParamList> = {};
+export const timeOffRoutes: AreaRoutes<TimeOffParamList> = {
+  employee: {
+    TimeOffForm: { component: TimeOffFormScreen, title: 'New request' },
+  },
+};

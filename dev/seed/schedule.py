@@ -1,0 +1,96 @@
+"""Published weeks up to this one, a draft of the next, and time-off requests."""
+
+from datetime import date, time, timedelta
+from uuid import UUID
+
+import time_machine
+
+from dev.seed.base.staff_data import FRI, SAT, STAFF, THU, TUE
+from dev.seed.salon import Salon, get_seed_id, get_user_id
+from salonside.access.people import list_active_users
+from salonside.core.periods import DateRange
+from salonside.models.schedule import TimeOffStatus, TimeOffType
+from salonside.schedule.publishing import publish_week
+from salonside.schedule.queries import list_shifts, list_time_off
+from salonside.schedule.schemas import ShiftCreate
+from salonside.schedule.shifts import create_shift
+from salonside.time_off.schemas import TimeOffCreate, TimeOffDecision
+from salonside.time_off.service import create_request, decide_request
+
+PAST_WEEK_COUNT = 2
+PUBLICATION_LEAD_TIME = timedelta(days=4)
+NOTES = {"maya": "Color bar", "priya": "Treatment room 2", "luis": "Front desk"}
+
+
+async def seed_schedule(salon: Salon) -> None:
+    users = await list_active_users(salon.session, salon.store.id)
+    active_user_ids = {user.id for user in users}
+
+    for week_offset in range(-PAST_WEEK_COUNT, 1):
+        week = _get_week(salon, week_offset)
+        await _fill_empty_week(salon, week, active_user_ids)
+        published_at = salon.store.to_instant(week.start_date - PUBLICATION_LEAD_TIME, time(16))
+        with time_machine.travel(published_at):
+            await publish_week(salon.session, salon.store, week.start_date)
+
+    next_week = _get_week(salon, 1)
+    await _fill_empty_week(salon, next_week, active_user_ids)
+    await _seed_time_off(salon, next_week, active_user_ids)
+
+
+def _get_week(salon: Salon, week_offset: int) -> DateRange:
+    return salon.store.calendar.get_week_range(salon.today + timedelta(weeks=week_offset))
+
+
+async def _fill_empty_week(salon: Salon, week: DateRange, user_ids: set[UUID]) -> None:
+    if await list_shifts(salon.session, salon.store, week):
+        return
+    for member in STAFF:
+        user_id = get_user_id(member.username)
+        for day in week.list_days():
+            if user_id in user_ids and day.weekday() in member.weekdays:
+                values = ShiftCreate(
+                    id=get_seed_id("shift", member.username, day),
+                    user_id=user_id,
+                    date=day,
+                    start_time=time(member.start_hour),
+                    end_time=time(member.end_hour),
+                    note=NOTES.get(member.username),
+                )
+                await create_shift(salon.session, salon.store, values)
+
+
+def _build_request(
+    username: str, day: date, reason: str, hours: tuple[int, int] | None = None
+) -> TimeOffCreate:
+    return TimeOffCreate(
+        id=get_seed_id("time-off", username, day),
+        type=TimeOffType.HOURS if hours else TimeOffType.FULL_DAY,
+        date=day,
+        start_time=time(hours[0]) if hours else None,
+        end_time=time(hours[1]) if hours else None,
+        reason=reason,
+    )
+
+
+async def _seed_time_off(salon: Salon, week: DateRange, user_ids: set[UUID]) -> None:
+    """Jordan's request overlaps a shift. Approving Maya's Friday removes hers."""
+    if await list_time_off(salon.session, salon.store, week, list(TimeOffStatus)):
+        return
+    days = {day.weekday(): day for day in week.list_days()}
+    requests = [
+        ("maya", days[FRI], "My sister’s wedding", None, "approved"),
+        ("maya", days[SAT], "Leaving early for a concert", (14, 16), "declined"),
+        ("maya", days[TUE], "Parent-teacher meeting", (16, 18), None),
+        ("jordan", days[THU], "Dentist appointment", (14, 17), None),
+    ]
+    for username, day, reason, hours, decision in requests:
+        if get_user_id(username) not in user_ids:
+            continue
+        values = _build_request(username, day, reason, hours)
+        await create_request(salon.session, salon.store, get_user_id(username), values)
+        if decision:
+            answer = TimeOffDecision(
+                decision=decision, remove_shift_ids=[get_seed_id("shift", username, day)]
+            )
+            await decide_request(salon.session, salon.store, get_user_id("dana"), values.id, answer)

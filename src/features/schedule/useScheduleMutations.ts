@@ -1,0 +1,52 @@
+import { useState } from 'react';
+
+import { createId, type Schema } from '../../core/api';
+import { ROOTS_BY_EVENT } from '../../core/realtime';
+import { useWriteMutation, type WriteMutation } from '../common';
+import {
+  copyPreviousWeek,
+  createShift,
+  deleteShift,
+  publishWeek,
+  updateShift,
+  type CopyWeekResult,
+  type Shift,
+  type ShiftValues,
+} from './schedule.service';
+
+/** Every schedule write starts in a sheet, which shows its own errors. */
+const SHEET_OPTIONS = {
+  invalidates: ROOTS_BY_EVENT['shift.updated'],
+  errorDisplay: 'inline',
+} as const;
+
+/** Creates a shift when `shiftId` is undefined. */
+export function useSaveShift(shiftId: string | undefined): WriteMutation<Shift, ShiftValues> {
+  const [newShiftId] = useState(createId);
+
+  return useWriteMutation({
+    ...SHEET_OPTIONS,
+    mutationFn: values =>
+      shiftId ? updateShift(shiftId, values) : createShift(newShiftId, values),
+  });
+}
+
+export function useDeleteShift(): WriteMutation<void, string> {
+  return useWriteMutation({
+    ...SHEET_OPTIONS,
+    mutationFn: deleteShift,
+    successMessage: 'Shift deleted',
+  });
+}
+
+export function useCopyWeek(): WriteMutation<CopyWeekResult, string> {
+  return useWriteMutation({ ...SHEET_OPTIONS, mutationFn: copyPreviousWeek });
+}
+
+export function usePublishWeek(): WriteMutation<Schema<'PublishResult'>, string> {
+  return useWriteMutation({
+    ...SHEET_OPTIONS,
+    mutationFn: publishWeek,
+    successMessage: 'Week published',
+  });
+}
