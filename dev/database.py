@@ -1,24 +1,20 @@
-"""Prepares the database that DATABASE_URL names: `python -m dev.database --help`."""
+"""Creates, migrates and drops the database that DATABASE_URL names."""
 
-import asyncio
-import hashlib
 import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
 from typing import Annotated
 
 import psycopg
 import typer
+from alembic import command
+from alembic.config import Config
+from psycopg.rows import TupleRow
+from psycopg.sql import SQL, Identifier
+from sqlalchemy import make_url
 
-from dev.postgres import (
-    REPOSITORY_ROOT,
-    connect_to_cluster,
-    create_database_if_missing,
-    drop_database,
-    migrate_database,
-    replace_database_name,
-)
-from dev.seed.steps import ALL_STEPS, BASE_STEPS, run_seed
-
-TEMPLATE_SOURCES = ("server/migrations/**/*.py", "dev/seed/base/*.py", "dev/testLogins.json")
+REPOSITORY_ROOT = Path(__file__).resolve().parents[1]
 CONNECTION_ADVICE = """\
 Start PostgreSQL, and give your user a role that may create databases and roles:
 
@@ -27,48 +23,62 @@ Start PostgreSQL, and give your user a role that may create databases and roles:
 To use another server, set DATABASE_URL (for tests, TEST_DATABASE_URL) to
 postgresql://user:password@host:5432/database."""
 
-app = typer.Typer(add_completion=False, pretty_exceptions_enable=False, rich_markup_mode=None)
+Connection = psycopg.Connection[TupleRow]
 DatabaseUrl = Annotated[str, typer.Option(envvar="DATABASE_URL")]
 
+app = typer.Typer(add_completion=False, pretty_exceptions_enable=False, rich_markup_mode=None)
 
-def get_template_name() -> str:
-    """Name the template after its sources, so that a change to them builds a new one."""
-    paths = sorted(path for pattern in TEMPLATE_SOURCES for path in REPOSITORY_ROOT.glob(pattern))
-    digest = hashlib.sha256(b"".join(path.read_bytes() for path in paths))
-    return f"salonside_seed_{digest.hexdigest()[:12]}"
+
+@contextmanager
+def explain_connection_errors() -> Iterator[None]:
+    """Exit with advice instead of a traceback when PostgreSQL is down or refuses this user."""
+    try:
+        yield
+    except (psycopg.OperationalError, psycopg.errors.InsufficientPrivilege) as error:
+        sys.exit(f"PostgreSQL is not usable: {str(error).strip()}\n\n{CONNECTION_ADVICE}")
+
+
+def get_database_name(database_url: str) -> str:
+    name = make_url(database_url).database
+    if not name:
+        raise ValueError("DATABASE_URL must end with a database name")
+    return name
+
+
+def replace_database_name(database_url: str, name: str) -> str:
+    return make_url(database_url).set(database=name).render_as_string(hide_password=False)
+
+
+def connect_to_cluster(database_url: str) -> Connection:
+    return psycopg.connect(database_url, dbname="postgres", autocommit=True, connect_timeout=10)
+
+
+def create_database_if_missing(database_url: str, template: str = "template0") -> None:
+    name = get_database_name(database_url)
+    with connect_to_cluster(database_url) as connection:
+        if connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
+            return
+        statement = SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE {}")
+        connection.execute(statement.format(Identifier(name), Identifier(template)))
 
 
 @app.command("prepare")
-def prepare_database(database_url: DatabaseUrl, seed: bool = False) -> None:
+def prepare_database(database_url: DatabaseUrl) -> None:
     """Create the database if it is missing, and migrate it."""
     create_database_if_missing(database_url)
-    migrate_database(database_url)
-    if seed:
-        asyncio.run(run_seed(database_url, ALL_STEPS))
-
-
-@app.command("copy-seeded")
-def copy_seeded_database(database_url: DatabaseUrl) -> None:
-    """Create a seeded database, copying the sales history from a template that is kept."""
-    template = get_template_name()
-    template_url = replace_database_name(database_url, template)
-    with connect_to_cluster(database_url) as connection:
-        # PostgreSQL refuses to copy a database that a concurrent run is connected to.
-        connection.execute("SELECT pg_advisory_lock(hashtext(%s))", [template])
-        prepare_database(template_url)
-        asyncio.run(run_seed(template_url, BASE_STEPS))
-        create_database_if_missing(database_url, template)
-    asyncio.run(run_seed(database_url, ALL_STEPS))
+    config = Config(REPOSITORY_ROOT / "server/alembic.ini")
+    config.attributes["database_url"] = database_url
+    command.upgrade(config, "head")
 
 
 @app.command("drop")
-def run_drop(database_url: DatabaseUrl) -> None:
+def drop_database(database_url: DatabaseUrl) -> None:
     """Drop the database if it exists."""
-    drop_database(database_url)
+    name = Identifier(get_database_name(database_url))
+    with connect_to_cluster(database_url) as connection:
+        connection.execute(SQL("DROP DATABASE IF EXISTS {}").format(name))
 
 
 if __name__ == "__main__":
-    try:
+    with explain_connection_errors():
         app()
-    except (psycopg.OperationalError, psycopg.errors.InsufficientPrivilege) as error:
-        sys.exit(f"PostgreSQL is not usable: {str(error).strip()}\n\n{CONNECTION_ADVICE}")

@@ -55,7 +55,7 @@ function checkPythonPackages(): void {
 
 async function prepareDatabase(): Promise<void> {
   console.log('Migrating and seeding the database. The first start takes up to a minute.');
-  const child = startPythonModule(['dev.database', 'prepare', '--seed'], {
+  const child = startPythonModule(['dev.seed'], {
     DATABASE_URL: databaseUrl,
   });
   children.push(child);

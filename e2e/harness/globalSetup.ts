@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -15,16 +14,11 @@ import {
   waitForSuccess,
   waitForUrl,
 } from '../../dev/scripts/processes';
+import { createDatabaseUrl, dropDatabase } from './databases';
 
-type Cleanup = () => unknown;
+type Cleanup = () => void | Promise<void>;
 
 const VITE_EXECUTABLE = path.join(REPOSITORY_ROOT, 'node_modules/.bin/vite');
-
-function createDatabaseUrl(): string {
-  const url = new URL(process.env.TEST_DATABASE_URL ?? 'postgresql:///postgres');
-  url.pathname = `/salonside_e2e_${randomBytes(6).toString('hex')}`;
-  return url.href;
-}
 
 async function startBackend(port: number, isSeeded: boolean, cleanups: Cleanup[]): Promise<void> {
   const smtpSink = await startSmtpSink(0);
@@ -33,10 +27,9 @@ async function startBackend(port: number, isSeeded: boolean, cleanups: Cleanup[]
   process.env.INBOX_URL = inbox.url;
 
   const databaseUrl = createDatabaseUrl();
-  const runDatabaseCommand = (...args: string[]) =>
-    waitForSuccess(startPythonModule(['dev.database', ...args], { DATABASE_URL: databaseUrl }));
-  cleanups.push(() => runDatabaseCommand('drop'));
-  await runDatabaseCommand(isSeeded ? 'copy-seeded' : 'prepare');
+  cleanups.push(() => dropDatabase(databaseUrl));
+  const command = isSeeded ? ['dev.seed', '--from-template'] : ['dev.database', 'prepare'];
+  await waitForSuccess(startPythonModule(command, { DATABASE_URL: databaseUrl }));
 
   const server = startApiServer({ port, databaseUrl, smtpPort: smtpSink.port });
   cleanups.push(() => stopProcess(server));
@@ -65,7 +58,8 @@ export default async function startServers(config: FullConfig): Promise<() => Pr
   const cleanups: Cleanup[] = [];
   async function stopServers(): Promise<void> {
     for (const runCleanup of cleanups.reverse()) {
-      await runCleanup();
+      // A failed cleanup must not skip the others or hide a start-up error.
+      await Promise.resolve(runCleanup()).catch(console.error);
     }
   }
 
