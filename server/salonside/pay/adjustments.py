@@ -56,7 +56,7 @@ async def reconcile_closed_periods(
     Its amount is recomputed pay − frozen pay − earlier adjustments, so a repeat adds nothing.
     Call it under the store's lock, after the change. `cause` must hold no staff name.
     """
-    select_periods = select(ClosedPayPeriod.start_date, ClosedPayPeriod.end_date).where(
+    select_periods = select(col(ClosedPayPeriod.start_date), col(ClosedPayPeriod.end_date)).where(
         ClosedPayPeriod.store_id == store.id,
         ClosedPayPeriod.start_date <= date_range.end_date,
         ClosedPayPeriod.end_date >= date_range.start_date,
@@ -94,15 +94,15 @@ async def _calculate_differences(
     only_user_id = next(iter(user_ids)) if len(user_ids) == 1 else None
     select_frozen_pay = select(
         PayStatement.user_id,
-        PayStatement.start_date,
-        PayStatement.hourly_pay + PayStatement.commission + PayStatement.bonus_total,
+        col(PayStatement.start_date),
+        col(PayStatement.hourly_pay) + PayStatement.commission + PayStatement.bonus_total,
     ).where(
         PayStatement.store_id == store.id,
         col(PayStatement.user_id).in_(user_ids),
         col(PayStatement.start_date).in_(start_dates),
     )
     select_adjustments = select(
-        PayAdjustment.user_id, PayAdjustment.source_start_date, PayAdjustment.amount
+        PayAdjustment.user_id, col(PayAdjustment.source_start_date), col(PayAdjustment.amount)
     ).where(
         PayAdjustment.store_id == store.id,
         col(PayAdjustment.user_id).in_(user_ids),

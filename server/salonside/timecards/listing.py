@@ -1,4 +1,4 @@
-"""Timecards as managers see them, with their correction history."""
+"""Lists time clock entries with their correction history."""
 
 from collections import defaultdict
 from collections.abc import Sequence

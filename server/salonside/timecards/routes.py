@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from salonside.access.dependencies import ManagerDep, RegisterStoreDep
+from salonside.access.dependencies import CallerDep, ManagerDep, RegisterStoreDep
 from salonside.core.dependencies import SessionDep
 from salonside.timecards import corrections, listing
 from salonside.timecards.schemas import (
@@ -30,9 +30,12 @@ async def save_time_clock_entry(
 
 @router.get("/timecards")
 async def list_timecards(
-    session: SessionDep, manager: ManagerDep, query: Annotated[TimecardQuery, Query()]
+    session: SessionDep, caller: CallerDep, query: Annotated[TimecardQuery, Query()]
 ) -> TimecardList:
-    return await listing.list_timecards(session, manager.store, query)
+    if not caller.is_manager:
+        query.user_id = query.user_id or caller.id
+        caller.require_access_to_user(query.user_id)
+    return await listing.list_timecards(session, caller.store, query)
 
 
 @router.post("/timecards")

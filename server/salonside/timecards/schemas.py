@@ -38,7 +38,9 @@ class TimeClockEntryRead(ReadModel):
 
 class TimecardQuery(ApiModel):
     date: LocalDate | None = Field(default=None, description="Any day of the pay period.")
-    user_id: UUID | None = Field(default=None, description="Omit it to list everyone.")
+    user_id: UUID | None = Field(
+        default=None, description="Without it, a manager gets everyone and an employee themself."
+    )
 
 
 class TimecardReview(ApiModel):

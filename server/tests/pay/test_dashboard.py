@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.pay import get_dashboard, select_fields
+from tests.support.salon import create_id, read_json
 
 
 @pytest.mark.parametrize(
@@ -63,6 +64,26 @@ async def test_clock_status_has_the_open_entry(salon, employee):
         "shiftStart": None,
         "shiftEnd": None,
     }
+
+
+async def create_evening_shift(manager, employee):
+    shift = {"id": create_id(), "userId": employee.id, "date": "2027-01-08"}
+    shift |= {"startTime": "12:00", "endTime": "20:00"}
+    read_json(await manager.client.post("/shifts", json=shift))
+
+
+async def test_clock_status_has_the_end_of_the_published_shift(employee, manager):
+    await create_evening_shift(manager, employee)
+
+    await manager.client.post("/shifts/publish", json={"weekStart": "2027-01-04"})
+
+    assert (await get_dashboard(employee))["clock"]["shiftEnd"] == "2027-01-08T20:00:00-05:00"
+
+
+async def test_clock_status_leaves_out_an_unpublished_shift(manager):
+    await create_evening_shift(manager, manager)
+
+    assert (await get_dashboard(manager))["clock"]["shiftEnd"] is None
 
 
 async def test_entry_open_for_over_16_hours_is_flagged_before_the_job_runs(salon, employee):

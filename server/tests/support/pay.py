@@ -51,3 +51,8 @@ async def put_timecard(manager, entry, start_time, end_time=None, **values):
 async def post_timecard_review(manager, entry, action, reason="Checked the camera"):
     """`action` is "confirm" or "delete"."""
     return await manager.client.post(f"/timecards/{entry['id']}/{action}", json={"reason": reason})
+
+
+async def patch_rates(manager, group, **values):
+    body = to_json_body(**values)
+    return read_json(await manager.client.patch(f"/salary-groups/{group['id']}", json=body))

@@ -169,3 +169,15 @@ async def test_employee_cannot_correct_their_own_entry(employee, entry):
 
 async def test_manager_of_another_store_cannot_find_the_entry(other_salon, entry):
     assert (await put_timecard(other_salon.manager, entry, "06:00")).status_code == 404
+
+
+async def test_employee_lists_only_their_own_entries(salon, employee, manager, entry):
+    await salon.create_time_clock_entry(manager, "2027-01-08T09:00")
+
+    assert [item["id"] for item in (await list_timecards(employee))["items"]] == [entry["id"]]
+
+
+async def test_employee_cannot_list_the_entries_of_a_colleague(employee, manager):
+    response = await employee.client.get("/timecards", params={"userId": manager.id})
+
+    assert response.status_code == 403

@@ -113,3 +113,13 @@ async def test_list_points_to_flagged_entries_of_other_periods(salon, employee, 
 
     assert timecards["items"] == []
     assert [item["date"] for item in timecards["flaggedOutsidePeriod"]] == ["2026-12-22"]
+
+
+async def test_deactivation_ends_and_flags_the_open_entry(salon, employee, manager):
+    await salon.create_time_clock_entry(employee, "2027-01-08T09:00")
+
+    await manager.client.patch(f"/employees/{employee.id}", json={"active": False})
+
+    [timecard] = (await list_timecards(manager))["items"]
+    assert timecard["clockOut"] == "2027-01-08T18:00:00-05:00"
+    assert timecard["flag"] == "endedByDeactivation"

@@ -105,3 +105,20 @@ async def test_late_clock_out_replaces_the_end_set_by_a_new_clock_in(salon, empl
     )
 
     assert read_json(response)["clockOut"] == "2027-01-08T12:00:00-05:00"
+
+
+async def test_inactive_person_cannot_clock_in(salon, employee, manager):
+    await manager.client.patch(f"/employees/{employee.id}", json={"active": False})
+
+    response = await salon.put_time_clock_entry(employee, "2027-01-08T09:00")
+
+    assert response.status_code == 422
+    assert list(response.json()["fields"]) == ["employeeId"]
+
+
+async def test_finished_entry_of_an_inactive_person_is_accepted(salon, employee, manager):
+    await manager.client.patch(f"/employees/{employee.id}", json={"active": False})
+
+    response = await salon.put_time_clock_entry(employee, "2027-01-08T09:00", "2027-01-08T12:00")
+
+    assert response.status_code == 200

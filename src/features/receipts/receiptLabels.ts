@@ -1,5 +1,5 @@
 import type { IconName, PillProps } from '../../ui';
-import type { PaymentMethod, ReceiptStatus } from './receipts.types';
+import type { PaymentMethod, ReceiptStatus, ReceiptSummary } from './receipts.types';
 
 export const STATUS_PILLS: Record<ReceiptStatus, PillProps> = {
   open: { label: 'Open', tone: 'neutral' },
@@ -19,4 +19,12 @@ export const PAYMENT_METHODS: Record<PaymentMethod, { label: string; icon: IconN
 export function getFirstName(name: string): string {
   // A deleted account's label, such as "Former employee 3", has no first name.
   return name.startsWith('Former employee') ? name : (name.split(' ')[0] ?? name);
+}
+
+/** `Balayage +1` */
+export function formatReceiptItems({
+  firstLineName,
+  lineCount,
+}: Pick<ReceiptSummary, 'firstLineName' | 'lineCount'>): string {
+  return lineCount > 1 ? `${firstLineName} +${lineCount - 1}` : firstLineName;
 }

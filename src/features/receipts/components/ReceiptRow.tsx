@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { formatCount, isZero } from '../../../core/format';
 import { ListRow, Pill } from '../../../ui';
 import { PersonAvatar, useAppNavigation, useFormatters } from '../../common';
-import { getFirstName, STATUS_PILLS } from '../receiptLabels';
+import { formatReceiptItems, getFirstName, STATUS_PILLS } from '../receiptLabels';
 import type { ReceiptSummary } from '../receipts.types';
 
 interface ReceiptRowProps {
@@ -16,8 +16,8 @@ interface ReceiptRowProps {
 export function ReceiptRow({ receipt, variant }: ReceiptRowProps): ReactElement {
   const navigation = useAppNavigation();
   const { formatDateTime, formatMoney, formatSignedMoney } = useFormatters();
-  const { employee, commission, firstLineName, lineCount, status } = receipt;
-  const itemsText = lineCount > 1 ? `${firstLineName} +${lineCount - 1}` : firstLineName;
+  const { employee, commission, status } = receipt;
+  const itemsText = formatReceiptItems(receipt);
   const timeText = formatDateTime(receipt.createdAt);
   const isCompleted = status === 'completed';
 

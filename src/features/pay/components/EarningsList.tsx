@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+
+import { formatCount } from '../../../core/format';
+import {
+  Card,
+  EmptyState,
+  IconButton,
+  Inline,
+  SectionHeader,
+  SkeletonBlock,
+  SkeletonTiles,
+  Stack,
+} from '../../../ui';
+import { PagedList, QueryState, useAppNavigation } from '../../common';
+import { ReceiptRow } from '../../receipts/components/ReceiptRow';
+import type { Earnings } from '../useEarnings';
+import { PaySummary } from './PaySummary';
+import { PeriodPicker } from './PeriodPicker';
+
+const PAY_CARD_HEIGHT = 144;
+
+function SalesHeader({ receiptCount }: { receiptCount: number | undefined }): ReactElement {
+  const navigation = useAppNavigation();
+
+  return (
+    <Inline gap="sm">
+      <Stack fill>
+        <SectionHeader
+          title="Your sales"
+          detail={receiptCount ? formatCount(receiptCount, 'receipt') : undefined}
+        />
+      </Stack>
+      <IconButton
+        icon="magnify"
+        label="Find a receipt"
+        onPress={() => navigation.navigate('ReceiptSearch')}
+      />
+    </Inline>
+  );
+}
+
+/** The signed-in user's pay for the selected period, above their sales. */
+export function EarningsList({ selection, dashboard, sales }: Earnings): ReactElement {
+  return (
+    <PagedList
+      query={sales}
+      renderItem={receipt => <ReceiptRow receipt={receipt} variant="own" />}
+      header={
+        <>
+          <Stack gap="xs">
+            <PeriodPicker selection={selection} dashboard={dashboard.data} />
+            <Stack>
+              <QueryState
+                compact
+                query={dashboard}
+                skeleton={
+                  <>
+                    <SkeletonBlock height={PAY_CARD_HEIGHT} />
+                    <SkeletonTiles />
+                  </>
+                }
+              >
+                {data => <PaySummary dashboard={data} selection={selection} />}
+              </QueryState>
+            </Stack>
+          </Stack>
+          <SalesHeader receiptCount={dashboard.data?.receiptCount} />
+        </>
+      }
+      empty={
+        <Card>
+          <EmptyState
+            compact
+            icon="receipt-text-outline"
+            title="No sales in this period"
+            message="Sales appear here as soon as they’re rung at the register."
+          />
+        </Card>
+      }
+    />
+  );
+}
