@@ -6,6 +6,7 @@ The steps run on every start, so each adds only what is missing. An area adds a 
 
 from collections.abc import Awaitable, Callable, Sequence
 
+from dev.seed.approvals import seed_approvals
 from dev.seed.base.catalog import seed_catalog
 from dev.seed.base.history import seed_history
 from dev.seed.base.staff import seed_staff
@@ -21,7 +22,7 @@ from salonside.core.store_profile import current_store
 SeedStep = Callable[[Salon], Awaitable[None]]
 
 BASE_STEPS: list[SeedStep] = [seed_staff, seed_catalog, seed_history]
-AREA_STEPS: list[SeedStep] = [seed_schedule]
+AREA_STEPS: list[SeedStep] = [seed_schedule, seed_approvals]
 ALL_STEPS = BASE_STEPS + AREA_STEPS
 
 

@@ -4,5 +4,6 @@ export * from './email';
 export * from './fixtures';
 export * from './navigation';
 export * from './network';
+export * from './notifications';
 export * from './seededSalon';
 export * from './testStore';
