@@ -51,13 +51,14 @@ test('Closed pay period', async ({ page, capture }) => {
   await selectPeriod(page, 'Pay period');
   await stepBack(page);
   await stepBack(page);
+  await expect(page.getByText('Final pay')).toBeVisible();
   await capture('dashboard-final');
 
   await goOffline(page);
   await capture('dashboard-offline');
 
   await page.getByRole('button', { name: 'Previous pay period' }).click();
-  await expect(page.getByText('You’re offline').first()).toBeVisible();
+  await expect(page.getByText('You’re offline')).toBeVisible();
   await capture('dashboard-offline-uncached');
 });
 

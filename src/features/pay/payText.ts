@@ -1,4 +1,10 @@
-import { formatDuration, formatMonth, formatPercent, formatTime } from '../../core/format';
+import {
+  formatDuration,
+  formatMonth,
+  formatPercent,
+  formatTime,
+  getTimePart,
+} from '../../core/format';
 import type { Formatters } from '../common';
 import type { ClockStatus, Dashboard, PayBreakdown, PayDay, Punch } from './pay.service';
 
@@ -12,7 +18,7 @@ export function formatPeriod(
 ): string {
   switch (period) {
     case 'today':
-      return formatters.formatRelativeDate(startDate, 'weekday');
+      return formatters.formatDate(startDate, 'longWeekday');
     case 'month':
       return formatMonth(startDate);
     default:
@@ -49,9 +55,13 @@ export function formatCommissionLine(
   return formatMoney(commissionableTotal) + rateText;
 }
 
-/** `9:02 AM – now` */
+function formatPunchTime(timestamp: string): string {
+  return getTimePart(timestamp) === '00:00' ? 'midnight' : formatTime(timestamp);
+}
+
+/** `9:02 AM – now`, `10:00 PM – midnight` */
 export function formatPunch({ start, end }: Punch): string {
-  return `${formatTime(start)} – ${end ? formatTime(end) : 'now'}`;
+  return `${formatTime(start)} – ${end ? formatPunchTime(end) : 'now'}`;
 }
 
 /** `9:00 AM – 5:30 PM · 8h 30m`, `2 clock-ins · 7h` */

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { authFixtures } from '../../../../dev/fixtures/auth.fixtures';
 import { payFixtures } from '../../../../dev/fixtures/pay.fixtures';
@@ -151,6 +151,18 @@ test('loads the figures again after a failure', async () => {
   fireEvent.press(retryButton);
 
   expect(await screen.findByText('$401.20')).toBeOnTheScreen();
+});
+
+test('offers one retry for both the figures and the sales', async () => {
+  const failure = createErrorResponse(500, 'internal_error');
+  const { stub } = renderDashboard({ 'GET /dashboard': failure, 'GET /receipts': failure });
+  await waitFor(() => expect(screen.queryByText('Your sales')).not.toBeOnTheScreen());
+  stub(createRoutes({}));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText('$401.20')).toBeOnTheScreen();
+  expect(await screen.findByText('+$53.50')).toBeOnTheScreen();
 });
 
 test('opens the breakdown of the selected period', async () => {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { formatCount } from '../../../core/format';
+import { useIsOnline } from '../../../stores/connectivity.store';
 import {
   Card,
   EmptyState,
@@ -39,33 +40,48 @@ function SalesHeader({ receiptCount }: { receiptCount: number | undefined }): Re
   );
 }
 
+function SummarySection({ selection, dashboard }: Omit<Earnings, 'sales'>): ReactElement {
+  return (
+    <Stack>
+      <QueryState
+        compact
+        query={dashboard}
+        skeleton={
+          <>
+            <SkeletonBlock height={PAY_CARD_HEIGHT} />
+            <SkeletonTiles />
+          </>
+        }
+      >
+        {data => <PaySummary dashboard={data} selection={selection} />}
+      </QueryState>
+      <SalesHeader receiptCount={dashboard.data?.receiptCount} />
+    </Stack>
+  );
+}
+
 /** The signed-in user's pay for the selected period, above their sales. */
 export function EarningsList({ selection, dashboard, sales }: Earnings): ReactElement {
+  const isOnline = useIsOnline();
+  // The list's own error state then stands for both queries, and retries both.
+  const haveBothFailed = [dashboard, sales].every(
+    query => query.data === undefined && (query.error || !isOnline),
+  );
+
+  function refetchBoth(): ReturnType<typeof sales.refetch> {
+    dashboard.refetch();
+    return sales.refetch();
+  }
+
   return (
     <PagedList
-      query={sales}
+      query={haveBothFailed ? { ...sales, refetch: refetchBoth } : sales}
       renderItem={receipt => <ReceiptRow receipt={receipt} variant="own" />}
       header={
-        <>
-          <Stack gap="xs">
-            <PeriodPicker selection={selection} dashboard={dashboard.data} />
-            <Stack>
-              <QueryState
-                compact
-                query={dashboard}
-                skeleton={
-                  <>
-                    <SkeletonBlock height={PAY_CARD_HEIGHT} />
-                    <SkeletonTiles />
-                  </>
-                }
-              >
-                {data => <PaySummary dashboard={data} selection={selection} />}
-              </QueryState>
-            </Stack>
-          </Stack>
-          <SalesHeader receiptCount={dashboard.data?.receiptCount} />
-        </>
+        <Stack gap="xs">
+          <PeriodPicker selection={selection} dashboard={dashboard.data} />
+          {!haveBothFailed && <SummarySection selection={selection} dashboard={dashboard} />}
+        </Stack>
       }
       empty={
         <Card>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { isZero } from '../../../core/format';
-import { HeroCard, Pill, StackedBar, Text } from '../../../ui';
+import { HeroCard, Icon, Inline, Pill, StackedBar, Text } from '../../../ui';
 import { useFormatters } from '../../common';
 import type { Dashboard } from '../pay.service';
 import { PAY_DISCLAIMER } from '../payText';
@@ -19,6 +19,8 @@ export function PayCard({ dashboard, onPress }: PayCardProps): ReactElement {
     { name: 'Commission', amount: dashboard.commission, color: 'accentOnDark' },
     { name: 'Bonuses', amount: dashboard.bonusTotal, color: 'successOnDark' },
   ] as const;
+  const earnedParts = parts.filter(part => !isZero(part.amount));
+  const hasTips = !isZero(dashboard.tipTotal);
 
   return (
     <HeroCard
@@ -34,15 +36,29 @@ export function PayCard({ dashboard, onPress }: PayCardProps): ReactElement {
       caption={PAY_DISCLAIMER}
       action={{ label: 'See breakdown', onPress }}
     >
-      {!isZero(dashboard.tipTotal) && (
-        <Text variant="label" color="accentOnDark">
-          Plus {formatMoney(dashboard.tipTotal)} in tips
-        </Text>
-      )}
       <StackedBar
         label={parts.map(({ name, amount }) => `${name} ${formatMoney(amount)}`).join(', ')}
         segments={parts.map(({ amount, color }) => ({ value: Number(amount), color }))}
       />
+      {(earnedParts.length > 0 || hasTips) && (
+        <Inline wrap gap="xs" justify="space-between">
+          <Inline wrap gap="sm">
+            {earnedParts.map(({ name, color }) => (
+              <Inline key={name} gap="xs">
+                <Icon name="circle" size={8} color={color} />
+                <Text variant="caption" color="textSecondaryOnDark">
+                  {name}
+                </Text>
+              </Inline>
+            ))}
+          </Inline>
+          {hasTips && (
+            <Text variant="label" color="textOnDark">
+              Plus {formatMoney(dashboard.tipTotal)} in tips
+            </Text>
+          )}
+        </Inline>
+      )}
     </HeroCard>
   );
 }

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { selectPeriod, selectPeriodDate, type Period } from '../../../stores/period.store';
+import { useSession } from '../../../stores/session.store';
 import { PeriodStepper, SegmentedControl, Stack } from '../../../ui';
 import { useFormatters } from '../../common';
 import { payKeys } from '../pay.keys';
@@ -31,9 +32,20 @@ interface PeriodPickerProps {
 export function PeriodPicker({ selection, dashboard }: PeriodPickerProps): ReactElement {
   const queryClient = useQueryClient();
   const formatters = useFormatters();
+  const { today } = useSession();
   const { period, date } = selection;
   const unit = PERIOD_UNITS[period];
-  const loadingLabel = `${date ? 'Earlier' : 'This'} ${unit}`;
+
+  function getLabel(): string {
+    if (dashboard) {
+      return formatPeriod(dashboard, formatters);
+    }
+    if (period === 'today' || period === 'month') {
+      const day = date ?? today;
+      return formatPeriod({ period, startDate: day, endDate: day }, formatters);
+    }
+    return `${date ? 'Earlier' : 'This'} ${unit}`;
+  }
 
   function selectNextPeriod(): void {
     // The current period is selected without a date, so that it uses its cache and follows midnight.
@@ -51,7 +63,7 @@ export function PeriodPicker({ selection, dashboard }: PeriodPickerProps): React
         onChange={selectPeriod}
       />
       <PeriodStepper
-        label={dashboard ? formatPeriod(dashboard, formatters) : loadingLabel}
+        label={getLabel()}
         unit={unit}
         onPrevious={() => selectPeriodDate(dashboard?.previousDate)}
         onNext={selectNextPeriod}
