@@ -23,6 +23,7 @@ test('acceptance check 1: valid credentials land on the Dashboard with the Today
   await signIn(page, await store.createEmployee());
 
   await expect(page.getByRole('tab', { name: 'Dashboard', selected: true })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Today' })).toBeChecked();
 });
 
 test('acceptance check 1: sign-in offers no sign-up', async ({ page }) => {

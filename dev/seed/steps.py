@@ -11,6 +11,7 @@ from dev.seed.base.catalog import seed_catalog
 from dev.seed.base.history import seed_history
 from dev.seed.base.staff import seed_staff
 from dev.seed.base.store import get_or_create_store
+from dev.seed.payroll import seed_payroll
 from dev.seed.salon import Salon
 from dev.seed.schedule import seed_schedule
 from dev.server.settings import create_development_settings
@@ -23,7 +24,8 @@ SeedStep = Callable[[Salon], Awaitable[None]]
 
 BASE_STEPS: list[SeedStep] = [seed_staff, seed_catalog, seed_history]
 AREA_STEPS: list[SeedStep] = [seed_schedule, seed_approvals]
-ALL_STEPS = BASE_STEPS + AREA_STEPS
+# Payroll is last: a later step that changed a closed period would add adjustments.
+ALL_STEPS: list[SeedStep] = [*BASE_STEPS, *AREA_STEPS, seed_payroll]
 
 
 async def run_seed(database_url: str, steps: Sequence[SeedStep]) -> None:
