@@ -1,9 +1,52 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { ROOTS_BY_EVENT } from '../../core/realtime';
+import { useWriteMutation, type WriteMutation } from '../common';
 import { teamKeys } from './team.keys';
-import { listEmployees, type Employee } from './team.service';
+import {
+  createEmployee,
+  listEmployees,
+  updateEmployee,
+  type Employee,
+  type EmployeeCreate,
+  type EmployeeUpdate,
+} from './team.service';
+
+const LOCK_POLL_INTERVAL_MS = 60_000;
+
+export const EMPLOYEE_ERROR_MESSAGES = {
+  username_taken: 'Someone on your team already has this username',
+  last_manager: 'Your store needs at least one active manager. Make someone else a manager first.',
+};
 
 /** Everyone in the store, managers and inactive people included. Requires the manager role. */
 export function useEmployees(): UseQueryResult<Employee[]> {
-  return useQuery({ queryKey: teamKeys.employees, queryFn: listEmployees });
+  return useQuery({
+    queryKey: teamKeys.employees,
+    queryFn: listEmployees,
+    // The server publishes no event when a lock expires.
+    refetchInterval: query =>
+      query.state.data?.some(employee => employee.lockedUntil) ? LOCK_POLL_INTERVAL_MS : false,
+  });
+}
+
+export function useCreateEmployee(): WriteMutation<Employee, EmployeeCreate> {
+  return useWriteMutation({
+    mutationFn: createEmployee,
+    invalidates: ROOTS_BY_EVENT['employee.updated'],
+    errorDisplay: 'inline',
+  });
+}
+
+export function useUpdateEmployee(
+  employeeId: string,
+  successMessage: string,
+): WriteMutation<Employee, EmployeeUpdate> {
+  return useWriteMutation({
+    mutationFn: changes => updateEmployee(employeeId, changes),
+    invalidates: ROOTS_BY_EVENT['employee.updated'],
+    successMessage,
+    errorMessages: EMPLOYEE_ERROR_MESSAGES,
+    errorDisplay: 'inline',
+  });
 }

@@ -1,22 +1,46 @@
 import type { ReactElement } from 'react';
 
+import { useServices } from '../../../core/services';
 import { useSession } from '../../../stores/session.store';
-import { Button, ListRow, RowGroup } from '../../../ui';
+import { Button, ListRow, RowGroup, Text } from '../../../ui';
 import { useSignOut } from '../../auth/useSignOut';
-import { PersonAvatar } from '../../common';
+import { useAppNavigation } from '../../common';
+import { ProfileCard } from './ProfileCard';
 
 export function AccountOverview(): ReactElement {
+  const navigation = useAppNavigation();
+  const { deviceInfo } = useServices();
   const { user, store } = useSession();
   const { signOut, isSigningOut } = useSignOut();
 
   return (
     <>
+      <ProfileCard />
       <RowGroup>
         <ListRow
-          leading={<PersonAvatar person={user} />}
-          title={user.name}
-          subtitle={user.username}
+          icon="account-edit-outline"
+          title="Profile"
+          subtitle={
+            user.role === 'manager'
+              ? 'Name, phone, address and alert email'
+              : 'Name, phone and address'
+          }
+          onPress={() => navigation.navigate('Profile')}
         />
+        <ListRow
+          icon="lock-outline"
+          title="Change PIN"
+          subtitle="For this app and the register"
+          onPress={() => navigation.navigate('ChangePin')}
+        />
+        <ListRow
+          icon="bell-outline"
+          title="Notification settings"
+          subtitle="Choose what you hear about"
+          onPress={() => navigation.navigate('NotificationPreferences')}
+        />
+      </RowGroup>
+      <RowGroup>
         <ListRow
           icon="storefront-outline"
           title={store.name}
@@ -30,6 +54,18 @@ export function AccountOverview(): ReactElement {
         loading={isSigningOut}
         onPress={signOut}
       />
+      <RowGroup>
+        <ListRow
+          icon="trash-can-outline"
+          iconTone="danger"
+          title="Delete account"
+          titleColor="danger"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </RowGroup>
+      <Text variant="caption" align="center">
+        Salonside {deviceInfo.appVersion}
+      </Text>
     </>
   );
 }

@@ -1,0 +1,30 @@
+import { api, type Schema, type User } from '../../core/api';
+import type { PickedPhoto } from '../../core/platform';
+
+export type ProfileUpdate = Schema<'ProfileUpdate'>;
+export type PinChange = Schema<'PinChange'>;
+
+// The default timeout is too short for a photo on a slow uplink.
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+export function updateProfile(body: ProfileUpdate): Promise<User> {
+  return api.patch('/me', { body });
+}
+
+export function changePin(body: PinChange): Promise<void> {
+  return api.post('/me/pin', { body });
+}
+
+export function uploadPhoto({ file }: PickedPhoto): Promise<User> {
+  const body = new FormData();
+  body.append('photo', file);
+  return api.put('/me/photo', { body, timeout: UPLOAD_TIMEOUT_MS });
+}
+
+export function removePhoto(): Promise<User> {
+  return api.delete('/me/photo');
+}
+
+export function deleteAccount(): Promise<void> {
+  return api.delete('/me');
+}

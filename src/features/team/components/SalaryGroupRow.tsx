@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { formatCount } from '../../../core/format';
+import { useSession } from '../../../stores/session.store';
+import { ListRow, Pill } from '../../../ui';
+import { useAppNavigation, useFormatters } from '../../common';
+import type { SalaryGroup } from '../team.service';
+import { useRateFormatter } from '../useRateFormatter';
+
+export function SalaryGroupRow({ group }: { group: SalaryGroup }): ReactElement {
+  const navigation = useAppNavigation();
+  const { today } = useSession();
+  const { formatDate } = useFormatters();
+  const formatRate = useRateFormatter();
+  const nextChangeDate = group.rates
+    .map(rate => rate.effectiveDate)
+    .filter(effectiveDate => effectiveDate !== null && effectiveDate > today)
+    .pop();
+
+  return (
+    <ListRow
+      icon="cash-multiple"
+      title={group.name}
+      subtitle={`${formatRate(group)} · ${formatCount(group.memberCount, 'person', 'people')}`}
+      trailing={
+        nextChangeDate ? (
+          <Pill tone="accent" label={`Changes ${formatDate(nextChangeDate)}`} />
+        ) : null
+      }
+      onPress={() => navigation.navigate('SalaryGroupForm', { groupId: group.id })}
+    />
+  );
+}
