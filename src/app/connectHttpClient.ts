@@ -1,6 +1,6 @@
 import { configureHttpClient } from '../core/api/httpClient';
 import type { Services } from '../core/platform';
-import { endRevokedSession } from '../features/auth/session';
+import { endRevokedSession, forgetAccount } from '../features/auth/session';
 import { setIsServerReachable } from '../stores/connectivity.store';
 import { getSession } from '../stores/session.store';
 
@@ -8,7 +8,8 @@ export function connectHttpClient(services: Services): void {
   configureHttpClient({
     baseUrl: services.apiUrl,
     getToken: () => getSession()?.token,
-    onUnauthorized: () => endRevokedSession(services),
+    onUnauthorized: ({ code }) =>
+      code === 'account_deleted' ? forgetAccount(services) : endRevokedSession(services),
     onReachabilityChange: setIsServerReachable,
   });
 }

@@ -33,6 +33,12 @@ _SELECT_CALLER = (
 )
 
 
+class AccountDeletedError(UnauthorizedError):
+    """Tells each of the account's devices to remove the username and name that it remembers."""
+
+    code = "account_deleted"
+
+
 def create_login_session(session: AsyncSession, settings: Settings, user: User) -> str:
     """Sign `user` in on a new device, and return its token."""
     login_session = LoginSession(
@@ -52,6 +58,9 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
     parameters = {"login_session_id": login_session_id, "now": get_current_time()}
     row = (await session.exec(_SELECT_CALLER, params=parameters)).first()
     if row is None:
+        select_deleted_at = select(User.deleted_at).where(User.id == UUID(claims["sub"]))
+        if (await session.exec(select_deleted_at)).first():
+            raise AccountDeletedError("The account was deleted")
         raise UnauthorizedError("The session was revoked or has expired")
     user_id, role, store = row
     return Caller(user_id, role, login_session_id, store.to_profile())

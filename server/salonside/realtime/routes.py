@@ -7,7 +7,7 @@ from pydantic import BaseModel, ValidationError
 from sqlalchemy.exc import OperationalError
 
 from salonside.access.caller import Caller
-from salonside.access.login_sessions import authenticate_token
+from salonside.access.login_sessions import AccountDeletedError, authenticate_token
 from salonside.core.context import AppContext
 from salonside.core.dependencies import ContextDep
 from salonside.core.errors import UnauthorizedError
@@ -18,6 +18,7 @@ AUTHENTICATION_TIMEOUT_SECONDS = 5
 CLOSE_TRY_AGAIN_LATER = 1013
 CLOSE_UNAUTHORIZED = 4401
 CLOSE_TIMEOUT = 4408
+CLOSE_ACCOUNT_DELETED = 4410
 
 router = APIRouter()
 
@@ -34,6 +35,8 @@ async def stream_events(socket: WebSocket, context: ContextDep) -> None:
         await _serve_socket(socket, context)
     except* WebSocketDisconnect:
         pass
+    except* AccountDeletedError:
+        close_code = CLOSE_ACCOUNT_DELETED
     except* (UnauthorizedError, ValidationError):
         close_code = CLOSE_UNAUTHORIZED
     except* TimeoutError:

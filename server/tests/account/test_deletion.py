@@ -99,7 +99,7 @@ async def test_deletion_signs_out_every_device(salon, employee, open_socket):
     async with open_socket(other_device) as socket:
         await employee.client.delete("/me")
 
-        assert await socket.wait_for_close_code() == 4401
+        assert await socket.wait_for_close_code() == 4410
     assert (await other_device.client.get("/me")).status_code == 401
 
 
@@ -131,3 +131,19 @@ async def test_only_one_of_two_managers_can_leave_at_once(salon, manager):
     )
 
     assert sorted(response.status_code for response in responses) == [204, 409]
+
+
+async def test_token_of_a_deleted_account_reports_the_deletion(employee):
+    await employee.client.delete("/me")
+
+    response = await employee.client.get("/me")
+
+    assert (response.status_code, response.json()["code"]) == (401, "account_deleted")
+
+
+async def test_token_of_a_deactivated_account_reports_no_deletion(manager, employee):
+    read_json(await manager.client.patch(f"/employees/{employee.id}", json={"active": False}))
+
+    response = await employee.client.get("/me")
+
+    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")

@@ -16,7 +16,7 @@ export const httpClient = axios.create({
 export interface HttpClientOptions {
   baseUrl: string;
   getToken: () => string | undefined;
-  onUnauthorized: () => void;
+  onUnauthorized: (error: ApiError) => void;
   onReachabilityChange: (isServerReachable: boolean) => void;
 }
 
@@ -80,7 +80,7 @@ export function configureHttpClient(options: HttpClientOptions): void {
         sentAuthorization &&
         sentAuthorization === getAuthorization()
       ) {
-        options.onUnauthorized();
+        options.onUnauthorized(apiError);
       }
       throw apiError;
     },

@@ -4,6 +4,7 @@ import { isServerEvent, type ServerEvent } from './events';
 const HEARTBEAT_INTERVAL_MS = 15_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 const SESSION_REVOKED_CLOSE_CODE = 4401;
+const ACCOUNT_DELETED_CLOSE_CODE = 4410;
 
 export interface EventSocketOptions {
   apiUrl: string;
@@ -11,6 +12,7 @@ export interface EventSocketOptions {
   onEvent: (event: ServerEvent) => void;
   onDisconnect: () => void;
   onSessionRevoked: () => void;
+  onAccountDeleted: () => void;
 }
 
 function parseMessage(data: unknown): { type?: unknown } {
@@ -79,6 +81,9 @@ export function openEventSocket(options: EventSocketOptions): () => void {
     if (code === SESSION_REVOKED_CLOSE_CODE) {
       disconnect();
       options.onSessionRevoked();
+    } else if (code === ACCOUNT_DELETED_CLOSE_CODE) {
+      disconnect();
+      options.onAccountDeleted();
     } else {
       scheduleReconnect();
     }

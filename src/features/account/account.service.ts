@@ -17,7 +17,8 @@ export function changePin(body: PinChange): Promise<void> {
 
 export function uploadPhoto({ file }: PickedPhoto): Promise<User> {
   const body = new FormData();
-  body.append('photo', file);
+  // React Native's FormData also accepts a `LocalFile`, which the DOM types do not declare.
+  body.append('photo', file as Blob);
   return api.put('/me/photo', { body, timeout: UPLOAD_TIMEOUT_MS });
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { groupThousands } from '../../core/format';
+import { formatPercent, groupThousands } from '../../core/format';
 import { parseDecimal } from './parseDecimal';
 
 // The server's limits for a name, a percentage and an amount.
@@ -114,6 +114,11 @@ export function createPercentSchema(options?: DecimalOptions) {
     fractionDigits: PERCENT_FRACTION_DIGITS,
     ...options,
   });
+}
+
+/** The API's decimal string to the text of a percent field: `'25.00'` gives `25`. */
+export function formatPercentInput(percent: string): string {
+  return formatPercent(percent, PERCENT_FRACTION_DIGITS).replace('%', '');
 }
 
 /** A typed non-negative whole number to a `number`. */

@@ -7,6 +7,7 @@ import {
   FormTextField,
   useZodForm,
 } from '../../features/forms';
+import { RegisterHelp } from '../../features/store/components/RegisterHelp';
 import { StoreDetails } from '../../features/store/components/StoreDetails';
 import { storeFormSchema } from '../../features/store/storeForm.schema';
 import { useUpdateStore } from '../../features/store/useUpdateStore';
@@ -36,6 +37,7 @@ export function StoreSettingsScreen(): ReactElement {
         label="Tax rate"
         hint="Applies to new sales. Past receipts keep their rate."
       />
+      <RegisterHelp />
       <StoreDetails store={store} />
     </FormScreen>
   );

@@ -7,7 +7,12 @@ afterEach(() => jest.clearAllTimers());
 
 function connect() {
   const sockets = installFakeWebSocket();
-  const handlers = { onEvent: jest.fn(), onDisconnect: jest.fn(), onSessionRevoked: jest.fn() };
+  const handlers = {
+    onEvent: jest.fn(),
+    onDisconnect: jest.fn(),
+    onSessionRevoked: jest.fn(),
+    onAccountDeleted: jest.fn(),
+  };
   const close = openEventSocket({
     apiUrl: 'https://api.salonside.test',
     token: 'token',

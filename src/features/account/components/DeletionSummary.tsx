@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { useSession } from '../../../stores/session.store';
-import { Card, Icon, Inline, Notice, Stack, Text, type ColorName, type IconName } from '../../../ui';
+import {
+  Card,
+  Icon,
+  Inline,
+  Notice,
+  Stack,
+  Text,
+  type ColorName,
+  type IconName,
+} from '../../../ui';
 
 const REMOVED_ITEMS = [
   'Your name, username, photo, phone and address',
@@ -54,7 +63,12 @@ export function DeletionSummary(): ReactElement {
         color="danger"
         items={user.role === 'manager' ? MANAGER_REMOVED_ITEMS : REMOVED_ITEMS}
       />
-      <ItemList title="What stays with the store" icon="check" color="success" items={RETAINED_ITEMS} />
+      <ItemList
+        title="What stays with the store"
+        icon="check"
+        color="success"
+        items={RETAINED_ITEMS}
+      />
     </>
   );
 }
