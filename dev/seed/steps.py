@@ -14,6 +14,7 @@ from dev.seed.base.store import get_or_create_store
 from dev.seed.payroll import seed_payroll
 from dev.seed.salon import Salon
 from dev.seed.schedule import seed_schedule
+from dev.seed.team import seed_team
 from dev.server.settings import create_development_settings
 from salonside.core.clock import get_current_time
 from salonside.core.database import create_database_engine, create_session_factory
@@ -23,7 +24,7 @@ from salonside.core.store_profile import current_store
 SeedStep = Callable[[Salon], Awaitable[None]]
 
 BASE_STEPS: list[SeedStep] = [seed_staff, seed_catalog, seed_history]
-AREA_STEPS: list[SeedStep] = [seed_schedule, seed_approvals]
+AREA_STEPS: list[SeedStep] = [seed_schedule, seed_approvals, seed_team]
 # Payroll is last: a later step that changed a closed period would add adjustments.
 ALL_STEPS: list[SeedStep] = [*BASE_STEPS, *AREA_STEPS, seed_payroll]
 
