@@ -1,4 +1,5 @@
 export * from './ConnectivityBanner';
+export * from './ListPlaceholder';
 export * from './navigationHooks';
 export * from './PagedList';
 export * from './PersonAvatar';

@@ -26,8 +26,7 @@ function buildManagerRecordLink(path: string, { resourceId, role }: LinkContext)
     : null;
 }
 
-const buildBonusLink: LinkBuilder = ({ role }) =>
-  buildLink(role === 'manager' ? 'bonus-rules' : 'bonuses');
+const buildBonusLink: LinkBuilder = () => buildLink('bonuses');
 const buildScheduleLink: LinkBuilder = ({ date }) => buildLink('schedule', { date });
 const buildTimecardLink: LinkBuilder = ({ resourceId, date, role }) =>
   role === 'manager'

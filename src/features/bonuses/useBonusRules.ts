@@ -1,0 +1,80 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { createId } from '../../core/api';
+import type { ErrorMessages } from '../../core/errors';
+import { usePagedQuery, type PagedQuery } from '../../core/queries';
+import { ROOTS_BY_EVENT } from '../../core/realtime';
+import { useWriteMutation, type WriteMutation } from '../common';
+import { bonusKeys } from './bonuses.keys';
+import {
+  bonusesService,
+  type BonusRule,
+  type BonusRuleDetail,
+  type BonusRuleWrite,
+} from './bonuses.service';
+
+export const RULE_ERROR_MESSAGES: ErrorMessages = {
+  not_found: 'This bonus was deleted.',
+  bonus_rule_has_awards: 'Someone has just earned this bonus, so it can’t be deleted.',
+};
+
+const RULE_WRITE_OPTIONS = {
+  invalidates: ROOTS_BY_EVENT['bonus.updated'],
+  errorMessages: RULE_ERROR_MESSAGES,
+  errorDisplay: 'inline',
+} as const;
+
+/** The running and upcoming rules. */
+export function useCurrentRules(): UseQueryResult<BonusRule[]> {
+  return useQuery({
+    queryKey: bonusKeys.currentRules,
+    queryFn: () => bonusesService.listCurrentRules(),
+  });
+}
+
+export function useEndedRules(): PagedQuery<BonusRule> {
+  return usePagedQuery({
+    queryKey: bonusKeys.endedRules,
+    fetchPage: bonusesService.listEndedRules,
+  });
+}
+
+export function useRuleDetail(ruleId: string): UseQueryResult<BonusRuleDetail> {
+  return useQuery({
+    queryKey: bonusKeys.getRuleKey(ruleId),
+    queryFn: () => bonusesService.getRule(ruleId),
+  });
+}
+
+/** Creates a rule when `ruleId` is undefined. */
+export function useSaveRule(ruleId: string | undefined): WriteMutation<BonusRule, BonusRuleWrite> {
+  const [newRuleId] = useState(createId);
+
+  return useWriteMutation({
+    ...RULE_WRITE_OPTIONS,
+    mutationFn: (values: BonusRuleWrite) =>
+      ruleId
+        ? bonusesService.updateRule(ruleId, values)
+        : bonusesService.createRule(newRuleId, values),
+    successMessage: ruleId ? 'Bonus saved' : 'Bonus created',
+  });
+}
+
+export function useEndRule(ruleId: string, onSuccess: () => void): WriteMutation<BonusRule> {
+  return useWriteMutation({
+    ...RULE_WRITE_OPTIONS,
+    mutationFn: () => bonusesService.endRule(ruleId),
+    successMessage: 'The bonus ends today',
+    onSuccess,
+  });
+}
+
+export function useDeleteRule(ruleId: string, onSuccess: () => void): WriteMutation<unknown> {
+  return useWriteMutation({
+    ...RULE_WRITE_OPTIONS,
+    mutationFn: () => bonusesService.deleteRule(ruleId),
+    successMessage: 'Bonus deleted',
+    onSuccess,
+  });
+}
