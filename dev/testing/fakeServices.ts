@@ -7,6 +7,7 @@ import { createFakePhotoPicker } from './fakes/fakePhotoPicker';
 import { createFakePush } from './fakes/fakePush';
 import { createFakeSpeech } from './fakes/fakeSpeech';
 import { createFakeKeyValueStorage, createFakeTokenStorage } from './fakes/fakeStorage';
+import { createFakeUncaughtErrors } from './fakes/fakeUncaughtErrors';
 
 interface FakeServicesOptions {
   token?: string | null;
@@ -28,6 +29,7 @@ export function createFakeServices({ token = null, isOnline = true }: FakeServic
     fileSharing: createFakeFileSharing(),
     DateTimePicker: FakeDateTimePicker,
     networkStatus: createFakeNetworkStatus(isOnline),
+    uncaughtErrors: createFakeUncaughtErrors(),
     deviceInfo: {
       appVersion: '1.0.0',
       osName: 'iOS',

@@ -3,9 +3,12 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Services } from '../core/platform';
+import { removePersistedCache } from '../core/queries/persistedCache';
 import { ServicesContext } from '../core/services';
 import { restoreSession } from '../features/auth/session';
 import { ToastHost } from '../features/common';
+import { ErrorBoundary } from '../features/crashReports/components/ErrorBoundary';
+import { useCrashReporter } from '../features/crashReports/useCrashReporter';
 import { AuthNavigator } from '../navigation/AuthNavigator';
 import { useIncomingLinks } from '../navigation/useIncomingLinks';
 import { useSessionStore } from '../stores/session.store';
@@ -38,13 +41,19 @@ export function App({ services }: { services: Services }): ReactElement {
   }, [services]);
   useConnectivityMonitor(services.networkStatus);
   useIncomingLinks();
+  const crashReporter = useCrashReporter(services);
 
   return (
     <ServicesContext value={services}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.root}>
         <StatusBar barStyle="dark-content" />
-        <SessionSwitch />
-        <ToastHost />
+        <ErrorBoundary
+          onError={crashReporter.reportError}
+          clearCache={() => removePersistedCache(services.keyValueStorage)}
+        >
+          <SessionSwitch />
+          <ToastHost />
+        </ErrorBoundary>
       </SafeAreaProvider>
     </ServicesContext>
   );

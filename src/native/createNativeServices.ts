@@ -12,6 +12,7 @@ import { photoPicker } from './photoPicker';
 import { createPushService } from './push/pushService';
 import { createSpeechService } from './speech';
 import { createTokenStorage } from './tokenStorage';
+import { uncaughtErrors } from './uncaughtErrors';
 
 export function createNativeServices(): Services {
   return {
@@ -26,5 +27,6 @@ export function createNativeServices(): Services {
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
     networkStatus: createNetworkStatus(),
     deviceInfo: getDeviceInfo(),
+    uncaughtErrors,
   };
 }

@@ -10,6 +10,7 @@ import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { createPreviewPush } from './push';
 import { createPreviewSpeech } from './speech';
 import { keyValueStorage, tokenStorage } from './storage';
+import { uncaughtErrors } from './uncaughtErrors';
 
 declare global {
   interface Window {
@@ -33,6 +34,7 @@ export function createPreviewServices(apiUrl: string): Services {
     fileSharing,
     DateTimePicker: PreviewDateTimePicker,
     networkStatus,
+    uncaughtErrors,
     deviceInfo: { appVersion: version, osName: 'Preview', osVersion: '1', model: 'Browser' },
   };
 }

@@ -10,3 +10,4 @@ export type * from './services';
 export type * from './speechService';
 export type * from './subscription';
 export type * from './tokenStorage';
+export type * from './uncaughtErrors';

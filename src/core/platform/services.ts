@@ -8,6 +8,7 @@ import type { PhotoPicker } from './photoPicker';
 import type { PushService } from './pushService';
 import type { SpeechService } from './speechService';
 import type { TokenStorage } from './tokenStorage';
+import type { UncaughtErrors } from './uncaughtErrors';
 
 /** Everything the app needs from the device. The entry point passes it to `App`. */
 export interface Services {
@@ -23,4 +24,5 @@ export interface Services {
   DateTimePicker: DateTimePickerComponent;
   networkStatus: NetworkStatus;
   deviceInfo: DeviceInfo;
+  uncaughtErrors: UncaughtErrors;
 }
