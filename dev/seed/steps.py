@@ -11,6 +11,7 @@ from dev.seed.base.catalog import seed_catalog
 from dev.seed.base.history import seed_history
 from dev.seed.base.staff import seed_staff
 from dev.seed.base.store import get_or_create_store
+from dev.seed.bonuses import seed_bonuses
 from dev.seed.payroll import seed_payroll
 from dev.seed.salon import Salon
 from dev.seed.schedule import seed_schedule
@@ -24,7 +25,8 @@ from salonside.core.store_profile import current_store
 SeedStep = Callable[[Salon], Awaitable[None]]
 
 BASE_STEPS: list[SeedStep] = [seed_staff, seed_catalog, seed_history]
-AREA_STEPS: list[SeedStep] = [seed_schedule, seed_approvals, seed_team]
+# Bonuses come before any step that closes a pay period, or their awards would be adjustments.
+AREA_STEPS: list[SeedStep] = [seed_bonuses, seed_schedule, seed_approvals, seed_team]
 # Payroll is last: a later step that changed a closed period would add adjustments.
 ALL_STEPS: list[SeedStep] = [*BASE_STEPS, *AREA_STEPS, seed_payroll]
 
