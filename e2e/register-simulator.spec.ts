@@ -73,3 +73,9 @@ test('clock-out ends the open entry', async ({ store }) => {
 
   expect(await store.register.getOpenEntry(store.manager.id)).toBeNull();
 });
+
+test('an unknown payment method leaves no receipt behind', async ({ store }) => {
+  await expect(runSimulator(store, 'sale', '--method=cheque')).rejects.toThrow('--method "cheque"');
+
+  expect(await runSimulator(store, 'sale')).toContain('Receipt #1:');
+});

@@ -11,6 +11,7 @@ import type {
 
 const DECISION_POLL_INTERVAL_MS = 1_000;
 const UNDER_MINIMUM_RATIO = 0.85;
+const PAYMENT_METHODS: Payment['method'][] = ['card', 'cash', 'giftCard', 'other'];
 
 export type SaleOptions = {
   product: string[];
@@ -31,6 +32,18 @@ function findProduct(products: RegisterProduct[], name: string): RegisterProduct
   return product;
 }
 
+/** The payment is sent after the unpaid receipt, which a rejection would leave open. */
+function parsePayment({ method, tip }: SaleOptions): Pick<Sale, 'method' | 'tip'> {
+  const knownMethod = PAYMENT_METHODS.find(item => item === method);
+  if (!knownMethod) {
+    throw new Error(`--method "${method}" is not one of: ${PAYMENT_METHODS.join(', ')}`);
+  }
+  if (tip !== undefined && !/^\d{1,6}(\.\d{1,2})?$/.test(tip)) {
+    throw new Error(`--tip "${tip}" is not an amount such as 12.50`);
+  }
+  return { method: knownMethod, tip };
+}
+
 async function buildSale(
   register: RegisterClient,
   employee: RegisterEmployee,
@@ -49,9 +62,7 @@ async function buildSale(
       qty: 1,
       unitPrice: getUnitPrice(product),
     })),
-    // The server rejects an unknown method and names the valid ones.
-    method: options.method as Payment['method'],
-    tip: options.tip,
+    ...parsePayment(options),
   };
 }
 

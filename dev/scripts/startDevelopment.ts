@@ -54,7 +54,7 @@ function checkPythonPackages(): void {
 }
 
 async function prepareDatabase(): Promise<void> {
-  console.log('Migrating and seeding the database. The first start takes up to a minute.');
+  console.log('Migrating and seeding the database. The first start takes about a minute.');
   const child = startPythonModule(['dev.seed'], {
     DATABASE_URL: databaseUrl,
   });
