@@ -49,6 +49,8 @@ export function createRegisterClient(apiUrl: string, registerKey: string) {
       (await api.get<{ items: RegisterProduct[] }>('/register/products')).items,
     listEmployees: async () =>
       (await api.get<{ items: RegisterEmployee[] }>('/register/employees')).items,
+    verifyPin: (username: string, pin: string) =>
+      api.post<RegisterEmployee>('/register/verify-pin', { username, pin }),
     getOpenEntry: (employeeId: string) =>
       api.get<{ id: string; clockIn: string } | null>(`/dev/employees/${employeeId}/open-entry`),
     saveTimeClockEntry: (id: string, body: RequestBody<'put', TimeClockPath>) =>
