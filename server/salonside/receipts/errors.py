@@ -1,5 +1,21 @@
-from salonside.core.errors import ApiError, ConflictError
+from decimal import Decimal
+
+from salonside.core.errors import ApiError, ConflictError, InvalidFieldError
 from salonside.models.receipts import Receipt, ReceiptStatus
+
+
+class ExcessiveDiscountError(InvalidFieldError):
+    code = "discount_exceeds_subtotal"
+
+    def __init__(self, subtotal: Decimal) -> None:
+        super().__init__("discount", f"Must not exceed the subtotal of {subtotal}")
+
+
+class PaymentMismatchError(InvalidFieldError):
+    code = "payments_mismatch"
+
+    def __init__(self, *, paid_total: Decimal, total: Decimal) -> None:
+        super().__init__("payments", f"The amounts sum to {paid_total}; the total is {total}")
 
 
 class ReceiptStatusError(ConflictError):

@@ -11,6 +11,7 @@ from salonside.core.field_types import MAX_AMOUNT
 from salonside.core.money import ZERO, get_minor_unit, round_money
 from salonside.models.catalog import Product, ProductType
 from salonside.models.receipts import ReceiptLine
+from salonside.receipts.errors import ExcessiveDiscountError, PaymentMismatchError
 from salonside.receipts.schemas import ReceiptContents
 
 
@@ -115,7 +116,7 @@ def calculate_pricing(
     if subtotal > MAX_AMOUNT:
         raise InvalidFieldError("lines", f"The subtotal of {subtotal} exceeds {MAX_AMOUNT}")
     if discount > subtotal:
-        raise InvalidFieldError("discount", f"Must not exceed the subtotal of {subtotal}")
+        raise ExcessiveDiscountError(subtotal)
 
     shares = allocate_discount(discount, line_subtotals, currency)
     lines = [
@@ -132,6 +133,4 @@ def validate_payments(
 ) -> None:
     unpaid_amount = pricing.total - contents.paid_total
     if unpaid_amount < 0 or (unpaid_amount > 0 and not allow_unpaid):
-        raise InvalidFieldError(
-            "payments", f"The amounts sum to {contents.paid_total}; the total is {pricing.total}"
-        )
+        raise PaymentMismatchError(paid_total=contents.paid_total, total=pricing.total)

@@ -8,6 +8,7 @@ export { ScrollPropsContext } from './ScreenBody';
 export * from './StackScreen';
 export * from './TabScreen';
 export * from './toasts';
+export * from './useDebouncedValue';
 export * from './useFormatters';
 export * from './useIsForeground';
 export * from './useWriteMutation';

@@ -26,6 +26,15 @@ export function createOptionalTextSchema(maxLength = DEFAULT_MAX_TEXT_LENGTH) {
   return createTextSchema(maxLength).transform(text => text || null);
 }
 
+/** A trimmed email address. */
+export function createEmailSchema() {
+  return z
+    .string()
+    .trim()
+    .min(1, 'Enter an email address')
+    .pipe(z.email('Enter an address like name@example.com'));
+}
+
 type NumberRules = {
   requiredMessage: string;
   invalidMessage: string;

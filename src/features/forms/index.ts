@@ -1,3 +1,4 @@
+export * from './components/DateRangeSheet';
 export * from './components/DateTimeFields';
 export * from './components/FormDateTimeFields';
 export * from './components/FormNumberFields';

@@ -1,3 +1,4 @@
+import type { ErrorMessages } from '../../core/errors';
 import type { IconName, PillProps } from '../../ui';
 import type { PaymentMethod, ReceiptStatus, ReceiptSummary } from './receipts.types';
 
@@ -28,3 +29,11 @@ export function formatReceiptItems({
 }: Pick<ReceiptSummary, 'firstLineName' | 'lineCount'>): string {
   return lineCount > 1 ? `${firstLineName} +${lineCount - 1}` : firstLineName;
 }
+
+export const EDIT_ERROR_MESSAGES: ErrorMessages = {
+  discount_exceeds_subtotal: 'The discount is more than the subtotal.',
+  no_changes: 'Nothing has changed yet.',
+  payments_mismatch: 'The payments must add up to the total.',
+  receipt_status: 'This receipt was voided, so it can’t be changed.',
+  stale_version: 'Your edits haven’t been saved yet, because the receipt had changed.',
+};
