@@ -13,6 +13,7 @@ from dev.seed.base.staff import seed_staff
 from dev.seed.base.store import get_or_create_store
 from dev.seed.bonuses import seed_bonuses
 from dev.seed.payroll import seed_payroll
+from dev.seed.receipts import seed_receipts
 from dev.seed.salon import Salon
 from dev.seed.schedule import seed_schedule
 from dev.seed.team import seed_team
@@ -26,7 +27,7 @@ SeedStep = Callable[[Salon], Awaitable[None]]
 
 BASE_STEPS: list[SeedStep] = [seed_staff, seed_catalog, seed_history]
 # Bonuses come before any step that closes a pay period, or their awards would be adjustments.
-AREA_STEPS: list[SeedStep] = [seed_bonuses, seed_schedule, seed_approvals, seed_team]
+AREA_STEPS: list[SeedStep] = [seed_bonuses, seed_schedule, seed_receipts, seed_approvals, seed_team]
 # Payroll is last: a later step that changed a closed period would add adjustments.
 ALL_STEPS: list[SeedStep] = [*BASE_STEPS, *AREA_STEPS, seed_payroll]
 

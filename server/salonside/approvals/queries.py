@@ -1,6 +1,9 @@
 from collections.abc import Sequence
+from datetime import datetime
+from typing import cast
 from uuid import UUID
 
+from sqlalchemy.orm import Mapped
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -40,15 +43,14 @@ async def list_approvals(
     elif query.status:
         statement = statement.where(PriceApproval.status == ApprovalStatus(query.status))
     includes_pending = query.status in {None, "pending"}
+    # `decided_at` is null only while an approval is pending.
+    decided_at = cast("Mapped[datetime]", col(PriceApproval.decided_at))
     approvals, next_cursor = await fetch_page(
         session,
         statement,
         query,
-        timestamp_column=col(
-            PriceApproval.created_at if includes_pending else PriceApproval.decided_at
-        ),
+        timestamp_column=col(PriceApproval.created_at) if includes_pending else decided_at,
         id_column=col(PriceApproval.id),
-        is_oldest_first=query.status == "pending",
     )
     items = await load_approval_reads(session, store_id, approvals)
     return Page(items=items, next_cursor=next_cursor)

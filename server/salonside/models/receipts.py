@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import CheckConstraint, Field, Index, UniqueConstraint, text
 
 from salonside.core.clock import get_current_time
+from salonside.core.money import ZERO
 from salonside.models.base import StoreOwned, create_enum_column
 from salonside.models.catalog import ProductType
 
@@ -66,28 +67,28 @@ class Receipt(StoreOwned, table=True):
     id: UUID = Field(primary_key=True)
     number: int
     version: int = 1
-    status: ReceiptStatus = Field(sa_column=create_enum_column(ReceiptStatus))
+    status: ReceiptStatus = Field(default=ReceiptStatus.OPEN, sa_column=create_enum_column(ReceiptStatus))
     employee_id: UUID = Field(foreign_key="users.id")
     customer_name: str | None = None
     customer_email: str | None = None
     customer_search_text: str | None = None
     created_at: datetime
     business_date: date
-    subtotal: Decimal
-    discount: Decimal
-    tax_rate: Decimal
-    tax: Decimal
-    total: Decimal
+    subtotal: Decimal = ZERO
+    discount: Decimal = ZERO
+    tax_rate: Decimal = ZERO
+    tax: Decimal = ZERO
+    total: Decimal = ZERO
     edited_at: datetime | None = None
     void_reason: str | None = None
 
     # Derived from the lines and payments, so that lists and pay read this table alone.
-    commissionable_total: Decimal
-    cost_total: Decimal
-    tip_total: Decimal
-    item_count: int
-    line_count: int
-    first_line_name: str
+    commissionable_total: Decimal = ZERO
+    cost_total: Decimal = ZERO
+    tip_total: Decimal = ZERO
+    item_count: int = 0
+    line_count: int = 0
+    first_line_name: str = ""
 
 
 class ReceiptPart(StoreOwned):

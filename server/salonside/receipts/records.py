@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 from sqlmodel import col, delete, select
@@ -76,7 +77,7 @@ async def save_contents(
     # The models declare no relationships, so the session would not insert the parent first.
     await session.flush()
 
-    shared_columns = {
+    shared_columns: dict[str, Any] = {
         "store_id": receipt.store_id,
         "receipt_id": receipt.id,
         "employee_id": receipt.employee_id,

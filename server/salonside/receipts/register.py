@@ -50,8 +50,14 @@ async def _create_receipt(
 ) -> ReceiptRecord:
     select_last_number = select(func.max(Receipt.number)).where(Receipt.store_id == store.id)
     last_number = (await session.exec(select_last_number)).one() or 0
+    now = get_current_time()
     receipt = Receipt(
-        id=receipt_id, store_id=store.id, number=last_number + 1, created_at=get_current_time()
+        id=receipt_id,
+        store_id=store.id,
+        number=last_number + 1,
+        employee_id=body.employee_id,
+        created_at=now,
+        business_date=store.get_business_date(now),
     )
     record = await _apply_body(session, store, receipt, body)
     publish_receipt_event(session, EventType.RECEIPT_CREATED, receipt)

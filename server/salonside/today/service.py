@@ -7,7 +7,7 @@ from datetime import date, datetime, time, timedelta
 from decimal import Decimal
 from uuid import UUID
 
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from salonside.access.caller import Caller
@@ -90,7 +90,7 @@ async def _load_setup(session: AsyncSession, manager: Caller) -> StoreSetup:
 
 async def _load_sales(session: AsyncSession, store: StoreProfile, day: date) -> list[Sale]:
     rows = await session.exec(
-        select(Receipt.employee_id, Receipt.created_at, Receipt.subtotal, Receipt.discount).where(
+        select(Receipt.employee_id, Receipt.created_at, col(Receipt.subtotal), col(Receipt.discount)).where(
             build_receipt_filter(store.id, DateRange(day, day), user_id=None)
         )
     )
