@@ -51,6 +51,7 @@ async def list_approvals(
         query,
         timestamp_column=col(PriceApproval.created_at) if includes_pending else decided_at,
         id_column=col(PriceApproval.id),
+        is_oldest_first=query.status == "pending",
     )
     items = await load_approval_reads(session, store_id, approvals)
     return Page(items=items, next_cursor=next_cursor)

@@ -67,7 +67,9 @@ class Receipt(StoreOwned, table=True):
     id: UUID = Field(primary_key=True)
     number: int
     version: int = 1
-    status: ReceiptStatus = Field(default=ReceiptStatus.OPEN, sa_column=create_enum_column(ReceiptStatus))
+    status: ReceiptStatus = Field(
+        default=ReceiptStatus.OPEN, sa_column=create_enum_column(ReceiptStatus)
+    )
     employee_id: UUID = Field(foreign_key="users.id")
     customer_name: str | None = None
     customer_email: str | None = None

@@ -90,9 +90,9 @@ async def _load_setup(session: AsyncSession, manager: Caller) -> StoreSetup:
 
 async def _load_sales(session: AsyncSession, store: StoreProfile, day: date) -> list[Sale]:
     rows = await session.exec(
-        select(Receipt.employee_id, Receipt.created_at, col(Receipt.subtotal), col(Receipt.discount)).where(
-            build_receipt_filter(store.id, DateRange(day, day), user_id=None)
-        )
+        select(
+            Receipt.employee_id, Receipt.created_at, col(Receipt.subtotal), col(Receipt.discount)
+        ).where(build_receipt_filter(store.id, DateRange(day, day), user_id=None))
     )
     return [
         Sale(employee_id, store.to_local_time(created_at).time(), subtotal, subtotal - discount)
