@@ -1,5 +1,5 @@
 import { addDays } from '../../core/format';
-import type { DateRangePreset } from '../forms';
+import type { DateRange } from '../forms';
 import type { ReceiptStatus } from './receipts.types';
 
 /** The earliest date that the API accepts. */
@@ -13,7 +13,7 @@ export interface SalesFilters {
   status?: ReceiptStatus;
 }
 
-export function listDatePresets(today: string): DateRangePreset[] {
+export function listDatePresets(today: string): (DateRange & { label: string })[] {
   const yesterday = addDays(today, -1);
   return [
     { label: 'Today', startDate: today, endDate: today },

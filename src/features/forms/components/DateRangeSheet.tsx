@@ -9,38 +9,35 @@ export interface DateRange {
   endDate: string;
 }
 
-export interface DateRangePreset extends DateRange {
-  label: string;
-}
-
-interface DateRangeSheetProps {
-  presets: readonly DateRangePreset[];
+interface DateRangeSheetProps<Preset> {
+  presets: readonly Preset[];
+  selectedPreset: Preset | undefined;
   value: DateRange;
-  /** Called with the chosen range, before `onClose`. */
-  onChange: (range: DateRange) => void;
+  onSelectPreset: (preset: Preset) => void;
+  onSelectRange: (range: DateRange) => void;
+  /** Also called after either selection. */
   onClose: () => void;
 }
 
-export function findPreset(
-  presets: readonly DateRangePreset[],
-  { startDate, endDate }: DateRange,
-): DateRangePreset | undefined {
-  return presets.find(preset => preset.startDate === startDate && preset.endDate === endDate);
-}
-
 /** Selects a preset, or any two dates up to today. It is open while mounted. */
-export function DateRangeSheet({
+export function DateRangeSheet<Preset extends { label: string }>({
   presets,
+  selectedPreset,
   value,
-  onChange,
+  onSelectPreset,
+  onSelectRange,
   onClose,
-}: DateRangeSheetProps): ReactElement {
+}: DateRangeSheetProps<Preset>): ReactElement {
   const { today } = useSession();
   const [customRange, setCustomRange] = useState<DateRange | null>(null);
-  const selectedPreset = findPreset(presets, value);
+
+  function selectPreset(preset: Preset): void {
+    onSelectPreset(preset);
+    onClose();
+  }
 
   function selectRange({ startDate, endDate }: DateRange): void {
-    onChange({ startDate, endDate });
+    onSelectRange({ startDate, endDate });
     onClose();
   }
 
@@ -53,7 +50,7 @@ export function DateRangeSheet({
               key={preset.label}
               title={preset.label}
               isSelected={preset === selectedPreset}
-              onPress={() => selectRange(preset)}
+              onPress={() => selectPreset(preset)}
             />
           ))}
           <OptionRow

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useSession } from '../../../stores/session.store';
 import { Chip, ChipRow, OptionSheet, SearchField, Stack, Text } from '../../../ui';
 import { PersonAvatar, useFormatters } from '../../common';
-import { DateRangeSheet, findPreset } from '../../forms';
+import { DateRangeSheet } from '../../forms';
 import { useEmployees } from '../../team/useEmployees';
 import { STATUS_PILLS } from '../receiptLabels';
 import type { ReceiptStatus } from '../receipts.types';
@@ -25,8 +25,10 @@ export function SalesFilterBar({ search }: { search: SalesSearch }): ReactElemen
   const [openSheet, setOpenSheet] = useState<'dates' | 'employee' | 'status' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
-  const datesLabel =
-    findPreset(presets, filters)?.label ?? formatDateRange(filters.startDate, filters.endDate);
+  const selectedPreset = presets.find(
+    preset => preset.startDate === filters.startDate && preset.endDate === filters.endDate,
+  );
+  const datesLabel = selectedPreset?.label ?? formatDateRange(filters.startDate, filters.endDate);
   const employeeName = employees.find(employee => employee.id === filters.employeeId)?.name;
   const statusLabel = filters.status && STATUS_PILLS[filters.status].label;
 
@@ -69,8 +71,10 @@ export function SalesFilterBar({ search }: { search: SalesSearch }): ReactElemen
       {openSheet === 'dates' && (
         <DateRangeSheet
           presets={presets}
+          selectedPreset={selectedPreset}
           value={filters}
-          onChange={updateFilters}
+          onSelectPreset={({ startDate, endDate }) => updateFilters({ startDate, endDate })}
+          onSelectRange={updateFilters}
           onClose={closeSheet}
         />
       )}

@@ -1,0 +1,24 @@
+import { layOutBars } from '../chartGeometry';
+
+test('scales bar heights to the largest value', () => {
+  const { bars } = layOutBars([50, 100], 100, 102);
+
+  expect(bars.map(bar => bar.height)).toEqual([50, 100]);
+});
+
+test('draws a zero as a sliver on the baseline', () => {
+  const { bars } = layOutBars([0, 100], 100, 102);
+
+  expect(bars[0]).toMatchObject({ y: 100, height: 2 });
+});
+
+test('hangs a negative value below the baseline', () => {
+  const { bars, baseline } = layOutBars([75, -25], 100, 102);
+
+  expect(baseline).toBe(77);
+  expect(bars[1]).toMatchObject({ y: 77, height: 25 });
+});
+
+test('puts the baseline at the top when every value is negative', () => {
+  expect(layOutBars([-10, -40], 100, 102).baseline).toBe(2);
+});
