@@ -52,7 +52,7 @@ test('First product', async ({ page, store, capture }) => {
   await expect(page.getByText('Your catalog is empty')).toBeVisible();
   await capture('empty');
 
-  await page.getByRole('button', { name: 'Add your first product' }).click();
+  await page.getByRole('button', { name: 'Add a product' }).click();
   await capture('form-new');
 
   await page.getByLabel('Name', { exact: true }).fill('Blowout');

@@ -6,7 +6,7 @@ import type { BonusMetric, BonusProgress, BonusRule } from './bonuses.service';
 export const METRICS: Record<BonusMetric, { label: string; icon: IconName }> = {
   sales: { label: 'Total sales', icon: 'cash-multiple' },
   productSales: { label: 'Retail sales', icon: 'shopping-outline' },
-  serviceCount: { label: 'Services', icon: 'content-cut' },
+  serviceCount: { label: 'Services', icon: 'spa-outline' },
 };
 
 /** `$3,280` or `27`. The API sends a count as a decimal string too. */

@@ -42,7 +42,7 @@ export function createProductSchema(fractionDigits: number, storedStock: string)
     .refine(
       ({ price, minPrice }) =>
         parseScaledInteger(minPrice, fractionDigits) <= parseScaledInteger(price, fractionDigits),
-      { path: ['minPrice'], message: 'The minimum can’t be more than the price' },
+      { path: ['minPrice'], message: 'Can’t be above the price' },
     );
 }
 

@@ -41,10 +41,10 @@ export function CatalogScreen(): ReactElement {
             <EmptyState
               icon="tag-outline"
               title="Your catalog is empty"
-              message="Add the services and retail products you sell. They appear at the register right away."
+              message="Add the services and retail products you sell, so that the register can ring them up."
               action={
                 <WriteButton
-                  label="Add your first product"
+                  label="Add a product"
                   icon="plus"
                   offlineMessage="Reconnect to add a product"
                   onPress={openForm}

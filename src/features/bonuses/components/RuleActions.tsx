@@ -16,7 +16,7 @@ function EndRuleDialog({ ruleId, onClose }: DialogProps): ReactElement {
   return (
     <ConfirmDialog
       title="End this bonus today?"
-      message="Sales still count until midnight. Anyone who has earned it keeps it."
+      message="Sales still count until midnight. Bonuses already earned are kept."
       confirmLabel="End today"
       isConfirming={endRule.isPending}
       error={endRule.errorMessage}

@@ -19,7 +19,6 @@ export function RuleRow({ rule }: { rule: BonusRule }): ReactElement {
       value={formatters.formatShortMoney(rule.amount)}
       valueColor={isEnded ? 'textSecondary' : 'accentText'}
       valueCaption={rule.status === 'active' ? formatRuleStatus(rule, formatters) : undefined}
-      hasChevron
       onPress={() => navigation.navigate('BonusRuleDetail', { ruleId: rule.id })}
     />
   );

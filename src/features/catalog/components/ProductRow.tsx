@@ -25,7 +25,7 @@ export function ProductRow({ product }: { product: Product }): ReactElement {
 
   return (
     <ListRow
-      icon={product.productType === 'retail' ? 'shopping-outline' : 'content-cut'}
+      icon={product.productType === 'retail' ? 'shopping-outline' : 'spa-outline'}
       iconTone={active ? 'accent' : 'neutral'}
       title={product.name}
       titleColor={active ? 'text' : 'textSecondary'}
