@@ -36,7 +36,9 @@ test('the first product is added from the empty catalog', async ({ page, store }
   await page.getByRole('button', { name: 'Add product' }).click();
 
   await expect(page.getByRole('button', { name: /^Crème Mains/ })).toContainText('Only 3 left');
-  expect(await listProducts(store)).toMatchObject([{ price: '18.50', minPrice: '15.00', stock: 3 }]);
+  expect(await listProducts(store)).toMatchObject([
+    { price: '18.50', minPrice: '15.00', stock: 3 },
+  ]);
 });
 
 test('a sale made while the form is open is shown and kept', async ({ page, store }) => {

@@ -17,7 +17,9 @@ test('the server accepts a crash report that carries no token', async ({ page, s
 test('a report that could not be sent goes out at the next launch', async ({ page, store }) => {
   await signIn(page, await store.createEmployee());
   const restoreRequests = await abortRequests(page, '/crash-reports');
-  const pendingFailure = page.waitForEvent('requestfailed', request => request.url().endsWith('/crash-reports'));
+  const pendingFailure = page.waitForEvent('requestfailed', request =>
+    request.url().endsWith('/crash-reports'),
+  );
   await causeRenderError(page);
   const unsentReport = (await pendingFailure).postDataJSON();
 

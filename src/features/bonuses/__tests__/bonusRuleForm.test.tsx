@@ -111,5 +111,8 @@ test('saves an edit to the same rule', async () => {
   pressButton('Save changes');
 
   await waitFor(() => expect(hasGoneBack()).toBe(true));
-  expect(getRequests(`PUT /bonus-rules/${rules.services.id}`)[0].body).toMatchObject({ metric: 'serviceCount', target: '70' });
+  expect(getRequests(`PUT /bonus-rules/${rules.services.id}`)[0].body).toMatchObject({
+    metric: 'serviceCount',
+    target: '70',
+  });
 });

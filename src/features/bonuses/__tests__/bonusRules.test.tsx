@@ -22,13 +22,20 @@ describe('the list', () => {
   }
 
   test('groups rules into running, upcoming and ended', async () => {
-    renderRules(({ isEnded }) => ({ items: isEnded ? [rules.ended] : [rules.upcoming, rules.sales] }));
+    renderRules(({ isEnded }) => ({
+      items: isEnded ? [rules.ended] : [rules.upcoming, rules.sales],
+    }));
     await screen.findByText('Holiday sales goal');
 
     const titles = screen.getAllByText(/^(Running|Upcoming|Ended|Winter|Valentine|Holiday)/);
 
     expect(titles.map(title => title.props.children)).toEqual([
-      'Running', 'Winter sales goal', 'Upcoming', 'Valentine retail', 'Ended', 'Holiday sales goal',
+      'Running',
+      'Winter sales goal',
+      'Upcoming',
+      'Valentine retail',
+      'Ended',
+      'Holiday sales goal',
     ]);
   });
 
@@ -76,7 +83,9 @@ describe('the detail', () => {
   test('shows each person’s progress', async () => {
     renderDetail();
 
-    expect(await screen.findByRole('progressbar', { name: 'Maya Chen' })).toHaveAccessibilityValue({ now: 82 });
+    expect(await screen.findByRole('progressbar', { name: 'Maya Chen' })).toHaveAccessibilityValue({
+      now: 82,
+    });
   });
 
   test('shows how far someone fell short of an ended rule', async () => {

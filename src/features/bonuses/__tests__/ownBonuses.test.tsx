@@ -24,7 +24,9 @@ test('shows the progress, remainder and days left of a sales goal', async () => 
   renderBonuses([SALES_BONUS]);
 
   expect(await screen.findByText('$3,280 of $4,000')).toBeOnTheScreen();
-  expect(screen.getByRole('progressbar', { name: 'Winter sales goal' })).toHaveAccessibilityValue({ now: 82 });
+  expect(screen.getByRole('progressbar', { name: 'Winter sales goal' })).toHaveAccessibilityValue({
+    now: 82,
+  });
   expect(screen.getByText('$720 to go, about $90 a day')).toBeOnTheScreen();
   expect(screen.getByText('8 days left')).toBeOnTheScreen();
 });
@@ -36,7 +38,12 @@ test('shows a service goal as a count', async () => {
 });
 
 test('omits a pace of less than one a day', async () => {
-  renderBonuses([{ rule: rules.services, progress: { ...progress.services, remaining: '3.00', dailyPace: '1.00' } }]);
+  renderBonuses([
+    {
+      rule: rules.services,
+      progress: { ...progress.services, remaining: '3.00', dailyPace: '1.00' },
+    },
+  ]);
 
   expect(await screen.findByText('3 to go')).toBeOnTheScreen();
 });
@@ -70,7 +77,9 @@ test('shows one empty state without any bonus or award', async () => {
 });
 
 test('offers a retry when loading fails', async () => {
-  renderScreen(<BonusesScreen />, { routes: { 'GET /bonuses': createErrorResponse(500, 'internal_error') } });
+  renderScreen(<BonusesScreen />, {
+    routes: { 'GET /bonuses': createErrorResponse(500, 'internal_error') },
+  });
 
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
@@ -78,5 +87,7 @@ test('offers a retry when loading fails', async () => {
 test('opens a manager’s own bonuses from a bonus notification', () => {
   const link = getNotificationLink({ notificationId: 'id', type: 'bonusReached' }, 'manager');
 
-  expect(getDeepLinkAction(link ?? '', 'manager')).toMatchObject({ payload: { name: 'MyBonuses' } });
+  expect(getDeepLinkAction(link ?? '', 'manager')).toMatchObject({
+    payload: { name: 'MyBonuses' },
+  });
 });

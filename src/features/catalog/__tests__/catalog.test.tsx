@@ -10,7 +10,10 @@ const { arganOil, balayage, handCream, perm } = productFixtures;
 const PRODUCTS = [arganOil, balayage, handCream, perm];
 
 function renderCatalog(items: Product[]) {
-  return renderScreen(<CatalogScreen />, { role: 'manager', routes: { 'GET /products': { items } } });
+  return renderScreen(<CatalogScreen />, {
+    role: 'manager',
+    routes: { 'GET /products': { items } },
+  });
 }
 
 test.each([
@@ -21,7 +24,9 @@ test.each([
   ['lowStock', '', ['Crème Mains']],
   ['inactive', '', ['Perm']],
 ] as const)('filter %s with search "%s" matches %j', (filter, searchText, expectedNames) => {
-  expect(filterProducts(PRODUCTS, filter, searchText).map(({ name }) => name)).toEqual(expectedNames);
+  expect(filterProducts(PRODUCTS, filter, searchText).map(({ name }) => name)).toEqual(
+    expectedNames,
+  );
 });
 
 test('sorts inactive products last', () => {
@@ -29,7 +34,11 @@ test('sorts inactive products last', () => {
 });
 
 test('offers only the filters that match a product', () => {
-  expect(listFilterOptions([arganOil, balayage]).map(({ label }) => label)).toEqual(['All', 'Color', 'Hair care']);
+  expect(listFilterOptions([arganOil, balayage]).map(({ label }) => label)).toEqual([
+    'All',
+    'Color',
+    'Hair care',
+  ]);
 });
 
 test.each([
@@ -40,7 +49,9 @@ test.each([
 ])('marks a row "%s"', async (marker, product) => {
   renderCatalog([product]);
 
-  expect(await screen.findByRole('button', { name: product.name })).toHaveTextContent(marker, { exact: false });
+  expect(await screen.findByRole('button', { name: product.name })).toHaveTextContent(marker, {
+    exact: false,
+  });
 });
 
 test('clears the search from the state without matches', async () => {

@@ -12,7 +12,10 @@ async function renderForm(product?: Product) {
   const rendered = renderScreen(<ProductFormScreen />, {
     role: 'manager',
     params: { productId: product?.id },
-    routes: { 'GET /products': { items: [product ?? arganOil, balayage] }, 'PUT /products/:id': arganOil },
+    routes: {
+      'GET /products': { items: [product ?? arganOil, balayage] },
+      'PUT /products/:id': arganOil,
+    },
   });
   await screen.findByRole('radio', { name: 'Color' });
 
