@@ -61,12 +61,11 @@ export function useSaveRule(ruleId: string | undefined): WriteMutation<BonusRule
   });
 }
 
-export function useEndRule(ruleId: string, onSuccess: () => void): WriteMutation<BonusRule> {
+export function useEndRule(ruleId: string): WriteMutation<BonusRule> {
   return useWriteMutation({
     ...RULE_WRITE_OPTIONS,
     mutationFn: () => bonusesService.endRule(ruleId),
     successMessage: 'The bonus ends today',
-    onSuccess,
   });
 }
 

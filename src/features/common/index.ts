@@ -1,4 +1,5 @@
 export * from './ConnectivityBanner';
+export * from './FormPlaceholder';
 export * from './ListPlaceholder';
 export * from './navigationHooks';
 export * from './PagedList';
@@ -13,3 +14,4 @@ export * from './useFormatters';
 export * from './useIsForeground';
 export * from './useWriteMutation';
 export * from './WriteButton';
+export * from './WriteConfirmDialog';

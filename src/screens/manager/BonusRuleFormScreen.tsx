@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { BonusRuleForm } from '../../features/bonuses/components/BonusRuleForm';
-import { RULE_ERROR_MESSAGES, useRuleDetail } from '../../features/bonuses/useBonusRules';
-import { QueryState, StackScreen, useRouteParams } from '../../features/common';
-import { SkeletonRows } from '../../ui';
+import { useRuleDetail } from '../../features/bonuses/useBonusRules';
+import { FormPlaceholder, useRouteParams } from '../../features/common';
 
 function EditRuleScreen({ ruleId }: { ruleId: string }): ReactElement {
   const ruleDetail = useRuleDetail(ruleId);
@@ -11,15 +10,7 @@ function EditRuleScreen({ ruleId }: { ruleId: string }): ReactElement {
   return ruleDetail.data ? (
     <BonusRuleForm rule={ruleDetail.data.rule} />
   ) : (
-    <StackScreen queries={[ruleDetail]}>
-      <QueryState
-        query={ruleDetail}
-        skeleton={<SkeletonRows leading="none" />}
-        errorMessages={RULE_ERROR_MESSAGES}
-      >
-        {() => null}
-      </QueryState>
-    </StackScreen>
+    <FormPlaceholder query={ruleDetail} notFoundMessage="This bonus was deleted." />
   );
 }
 

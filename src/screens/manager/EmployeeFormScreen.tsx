@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useRouteParams } from '../../features/common';
+import { FormPlaceholder, useRouteParams } from '../../features/common';
 import { EditEmployeeForm } from '../../features/team/components/EditEmployeeForm';
-import { FormPlaceholder } from '../../features/team/components/FormPlaceholder';
 import { NewEmployeeForm } from '../../features/team/components/NewEmployeeForm';
 import { useEmployees } from '../../features/team/useEmployees';
 import { useSalaryGroups } from '../../features/team/useSalaryGroups';

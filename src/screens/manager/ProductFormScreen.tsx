@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { ProductForm } from '../../features/catalog/components/ProductForm';
 import { listCategories } from '../../features/catalog/productFilters';
 import { useProducts } from '../../features/catalog/useProducts';
-import { QueryState, StackScreen, useRouteParams } from '../../features/common';
-import { ErrorState, SkeletonRows } from '../../ui';
+import { FormPlaceholder, useRouteParams } from '../../features/common';
 
 export function ProductFormScreen(): ReactElement {
   const { productId } = useRouteParams<'ProductForm'>();
@@ -13,11 +12,7 @@ export function ProductFormScreen(): ReactElement {
 
   if (productId && !product) {
     return (
-      <StackScreen queries={[products]}>
-        <QueryState query={products} skeleton={<SkeletonRows leading="none" />}>
-          {() => <ErrorState title="Not available" message="This product isn’t in your catalog." />}
-        </QueryState>
-      </StackScreen>
+      <FormPlaceholder query={products} notFoundMessage="This product isn’t in your catalog." />
     );
   }
   return <ProductForm product={product} categories={listCategories(products.data ?? [])} />;

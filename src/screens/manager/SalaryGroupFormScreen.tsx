@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useRouteParams } from '../../features/common';
-import { FormPlaceholder } from '../../features/team/components/FormPlaceholder';
+import { FormPlaceholder, useRouteParams } from '../../features/common';
 import { SalaryGroupForm } from '../../features/team/components/SalaryGroupForm';
 import { useSalaryGroups } from '../../features/team/useSalaryGroups';
 

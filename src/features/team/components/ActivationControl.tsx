@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { useSession } from '../../../stores/session.store';
-import { WriteButton } from '../../common';
+import { WriteButton, WriteConfirmDialog } from '../../common';
 import type { Employee } from '../team.service';
 import { useUpdateEmployee } from '../useEmployees';
-import { WriteConfirmDialog } from './WriteConfirmDialog';
 
 const ACTIONS = {
   deactivate: {

@@ -1,8 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
 import { ListRow } from '../../../ui';
-import { useFormatters, WriteIconButton, type WriteMutation } from '../../common';
-import { WriteConfirmDialog } from './WriteConfirmDialog';
+import {
+  useFormatters,
+  WriteConfirmDialog,
+  WriteIconButton,
+  type WriteMutation,
+} from '../../common';
 
 interface ScheduledChangeRowProps<Result, Variables> {
   title: string;

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ErrorState, sizes, SkeletonBlock, Stack } from '../../../ui';
-import { QueryState, StackScreen, type ScreenQuery } from '../../common';
+import { ErrorState, sizes, SkeletonBlock, Stack } from '../../ui';
+import { QueryState, type ScreenQuery } from './QueryState';
+import { StackScreen } from './StackScreen';
 
 const FIELD_COUNT = 4;
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useIsOnline } from '../../../stores/connectivity.store';
-import { ConfirmDialog, type ConfirmDialogProps } from '../../../ui';
-import type { WriteMutation } from '../../common';
+import { useIsOnline } from '../../stores/connectivity.store';
+import { ConfirmDialog, type ConfirmDialogProps } from '../../ui';
+import type { WriteMutation } from './useWriteMutation';
 
 type WriteConfirmDialogProps<Result, Variables> = Pick<
   ConfirmDialogProps,
