@@ -1,11 +1,13 @@
 """Published weeks up to this one, a draft of the next, and time-off requests."""
 
+from dataclasses import dataclass
 from datetime import date, time, timedelta
+from typing import Literal
 from uuid import UUID
 
 import time_machine
 
-from dev.seed.base.staff_data import FRI, SAT, STAFF, THU, TUE
+from dev.seed.base.staff_data import FRI, SAT, STAFF, THU, WED
 from dev.seed.salon import Salon, get_seed_id, get_user_id
 from salonside.access.people import list_active_users
 from salonside.core.periods import DateRange
@@ -20,6 +22,25 @@ from salonside.time_off.service import create_request, decide_request
 PAST_WEEK_COUNT = 2
 PUBLICATION_LEAD_TIME = timedelta(days=4)
 NOTES = {"maya": "Color bar", "priya": "Treatment room 2", "luis": "Front desk"}
+
+
+@dataclass(frozen=True)
+class RequestData:
+    username: str
+    weekday: int
+    reason: str
+    start_time: time | None = None
+    end_time: time | None = None
+    decision: Literal["approved", "declined"] | None = None
+
+
+# Jordan's request overlaps a shift. Approving Maya's Friday removes hers.
+REQUESTS = (
+    RequestData("maya", FRI, "My sister’s wedding", decision="approved"),
+    RequestData("maya", SAT, "Leaving early for a concert", time(14), time(16), "declined"),
+    RequestData("maya", WED, "Parent-teacher meeting", time(16), time(18)),
+    RequestData("jordan", THU, "Dentist appointment", time(14), time(17)),
+)
 
 
 async def seed_schedule(salon: Salon) -> None:
@@ -60,37 +81,26 @@ async def _fill_empty_week(salon: Salon, week: DateRange, user_ids: set[UUID]) -
                 await create_shift(salon.session, salon.store, values)
 
 
-def _build_request(
-    username: str, day: date, reason: str, hours: tuple[int, int] | None = None
-) -> TimeOffCreate:
-    return TimeOffCreate(
-        id=get_seed_id("time-off", username, day),
-        type=TimeOffType.HOURS if hours else TimeOffType.FULL_DAY,
-        date=day,
-        start_time=time(hours[0]) if hours else None,
-        end_time=time(hours[1]) if hours else None,
-        reason=reason,
-    )
-
-
 async def _seed_time_off(salon: Salon, week: DateRange, user_ids: set[UUID]) -> None:
-    """Jordan's request overlaps a shift. Approving Maya's Friday removes hers."""
     if await list_time_off(salon.session, salon.store, week, list(TimeOffStatus)):
         return
     days = {day.weekday(): day for day in week.list_days()}
-    requests = [
-        ("maya", days[FRI], "My sister’s wedding", None, "approved"),
-        ("maya", days[SAT], "Leaving early for a concert", (14, 16), "declined"),
-        ("maya", days[TUE], "Parent-teacher meeting", (16, 18), None),
-        ("jordan", days[THU], "Dentist appointment", (14, 17), None),
-    ]
-    for username, day, reason, hours, decision in requests:
-        if get_user_id(username) not in user_ids:
-            continue
-        values = _build_request(username, day, reason, hours)
-        await create_request(salon.session, salon.store, get_user_id(username), values)
-        if decision:
-            answer = TimeOffDecision(
-                decision=decision, remove_shift_ids=[get_seed_id("shift", username, day)]
-            )
-            await decide_request(salon.session, salon.store, get_user_id("dana"), values.id, answer)
+    for request in REQUESTS:
+        if get_user_id(request.username) in user_ids:
+            await _seed_request(salon, request, days[request.weekday])
+
+
+async def _seed_request(salon: Salon, request: RequestData, day: date) -> None:
+    values = TimeOffCreate(
+        id=get_seed_id("time-off", request.username, day),
+        type=TimeOffType.HOURS if request.start_time else TimeOffType.FULL_DAY,
+        date=day,
+        start_time=request.start_time,
+        end_time=request.end_time,
+        reason=request.reason,
+    )
+    await create_request(salon.session, salon.store, get_user_id(request.username), values)
+    if request.decision:
+        shift_id = get_seed_id("shift", request.username, day)
+        decision = TimeOffDecision(decision=request.decision, remove_shift_ids=[shift_id])
+        await decide_request(salon.session, salon.store, get_user_id("dana"), values.id, decision)

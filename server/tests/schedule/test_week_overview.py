@@ -66,14 +66,11 @@ async def test_cost_is_rounded_once_per_person_and_day(manager, employee):
     assert (await get_week(manager))["hourlyCost"] == "33.33"
 
 
-async def test_cost_uses_the_rate_in_force_on_each_day(salon, manager, database):
+async def test_cost_uses_the_rate_in_force_on_each_day(salon, manager):
     group = await salon.create_salary_group(hourly_rate="20")
     employee = await salon.create_employee(group=group)
-    database.execute(
-        "INSERT INTO salary_rates (store_id, salary_group_id, effective_date, hourly_rate,"
-        " commission_pct) VALUES (%s, %s, '2027-01-12', 22, 10)",
-        [salon.id, group["id"]],
-    )
+    new_rate = {"hourlyRate": "22", "effectiveDate": "2027-01-12"}
+    read_json(await manager.client.patch(f"/salary-groups/{group['id']}", json=new_rate))
     await create_shift(manager, employee, "2027-01-11", "22:00", "02:00")
 
     assert (await get_week(manager))["hourlyCost"] == "84.00"

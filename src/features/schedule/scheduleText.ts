@@ -23,14 +23,6 @@ export function describeTimeOff(timeOff: TimeOffSummary): string {
   return `${status}: ${formatTimeOffHours(timeOff)}`;
 }
 
-/** The first name, with the last initial if another of `allNames` shares it. */
-export function getShortName(name: string, allNames: string[]): string {
-  const [firstName = name, ...otherNames] = name.split(' ');
-  const [lastInitial] = otherNames.at(-1) ?? '';
-  const isShared = allNames.filter(other => other.split(' ')[0] === firstName).length > 1;
-  return isShared && lastInitial ? `${firstName} ${lastInitial}.` : firstName;
-}
-
 /** `now` is in epoch milliseconds. */
 export function describeNextShift(
   upcomingShifts: UpcomingShift[],

@@ -10,7 +10,7 @@ import {
 import { NotificationBell } from '../../features/notifications/components/NotificationBell';
 import { OwnRequestCard } from '../../features/timeOff/components/OwnRequestCard';
 import { useTimeOffRequests } from '../../features/timeOff/useTimeOff';
-import { EmptyState } from '../../ui';
+import { EmptyState, SkeletonRows } from '../../ui';
 
 export function RequestsScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -38,6 +38,13 @@ export function RequestsScreen(): ReactElement {
       <PagedList
         query={query}
         layout="cards"
+        skeleton={
+          <>
+            <SkeletonRows count={1} />
+            <SkeletonRows count={1} />
+            <SkeletonRows count={1} />
+          </>
+        }
         renderItem={request => (
           <OwnRequestCard
             key={request.id}

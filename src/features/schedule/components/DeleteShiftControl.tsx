@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, Card, EqualColumns, Notice, Text } from '../../../ui';
+import { Button, EqualColumns, Notice } from '../../../ui';
 import { WriteButton } from '../../common';
 import { useDeleteShift } from '../useScheduleMutations';
 
@@ -27,21 +27,18 @@ export function DeleteShiftControl({ shiftId, onDeleted }: DeleteShiftControlPro
     );
   }
   return (
-    <Card>
-      <Text role="alert" aria-live="polite" variant="bodyStrong" align="center">
-        Delete this shift?
-      </Text>
+    <>
       {deletion.errorMessage && <Notice tone="danger" message={deletion.errorMessage} />}
       <EqualColumns>
         <Button
-          label="Keep"
+          label="Keep shift"
           variant="secondary"
           size="small"
           disabled={deletion.isPending}
           onPress={() => setIsConfirming(false)}
         />
         <WriteButton
-          label="Delete"
+          label="Yes, delete"
           variant="dangerFilled"
           size="small"
           offlineMessage={null}
@@ -49,6 +46,6 @@ export function DeleteShiftControl({ shiftId, onDeleted }: DeleteShiftControlPro
           onPress={() => deletion.mutate(shiftId, { onSuccess: onDeleted })}
         />
       </EqualColumns>
-    </Card>
+    </>
   );
 }

@@ -10,12 +10,11 @@ import { gridStyles, useHasNameColumn } from './gridLayout';
 
 interface PersonRowProps {
   row: WeekRow;
-  shortName: string;
   dates: string[];
   onSelect: (date: string, shift?: Shift) => void;
 }
 
-export function PersonRow({ row, shortName, dates, onSelect }: PersonRowProps): ReactElement {
+export function PersonRow({ row, dates, onSelect }: PersonRowProps): ReactElement {
   const hasNameColumn = useHasNameColumn();
   const hours = formatDuration(row.scheduledMinutes);
   const headingProps = {
@@ -41,8 +40,8 @@ export function PersonRow({ row, shortName, dates, onSelect }: PersonRowProps): 
         {hasNameColumn && (
           <View {...headingProps} style={[gridStyles.nameColumn, styles.nameColumn]}>
             <PersonAvatar person={row.person} size={22} />
-            <Text variant="labelSmall" numberOfLines={1} style={styles.shortName}>
-              {shortName}
+            <Text variant="labelSmall" numberOfLines={1} style={styles.firstName}>
+              {row.person.name.split(' ')[0]}
             </Text>
             <Text variant="micro" numberOfLines={1} style={styles.hours}>
               {hours}
@@ -60,7 +59,7 @@ export function PersonRow({ row, shortName, dates, onSelect }: PersonRowProps): 
 const styles = StyleSheet.create({
   nameLine: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xxs },
   fullName: { flex: 1 },
-  nameColumn: { paddingVertical: 3 },
-  shortName: { maxWidth: '100%', fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
+  nameColumn: { paddingVertical: spacing.xs },
+  firstName: { maxWidth: '100%', fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
   hours: { fontSize: 10, lineHeight: 12, letterSpacing: -0.3 },
 });

@@ -3,11 +3,10 @@ import { useContext, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { addDays, listDates } from '../../../core/format';
-import { radii, SkeletonBlock, spacing, Stack } from '../../../ui';
+import { Inline, radii, SkeletonBlock, spacing, Stack } from '../../../ui';
 import { QueryState, ScrollPropsContext } from '../../common';
 import type { Week } from '../schedule.service';
-import { getShortName } from '../scheduleText';
-import { gridStyles } from './gridLayout';
+import { gridStyles, useHasNameColumn } from './gridLayout';
 import { PersonRow } from './PersonRow';
 import { ShiftSheet, type ShiftSelection } from './ShiftSheet';
 import { WeekHeader } from './WeekHeader';
@@ -24,11 +23,24 @@ interface WeekGridProps {
   onOpenRequest: (requestId: string) => void;
 }
 
-function GridSkeleton(): ReactElement {
+function GridSkeleton({ dates }: { dates: string[] }): ReactElement {
+  const hasNameColumn = useHasNameColumn();
+
   return (
     <Stack gap="xs" style={styles.skeleton}>
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-        <SkeletonBlock key={index} height={50} />
+        <Inline key={index} gap="xs">
+          {hasNameColumn && (
+            <View style={gridStyles.nameColumn}>
+              <SkeletonBlock height={28} width={28} />
+            </View>
+          )}
+          {dates.map(date => (
+            <View key={date} style={gridStyles.dayColumn}>
+              <SkeletonBlock height={50} radius="sm" />
+            </View>
+          ))}
+        </Inline>
       ))}
     </Stack>
   );
@@ -45,7 +57,6 @@ export function WeekGrid({
   const [selection, setSelection] = useState<ShiftSelection>();
   const week = query.data;
   const rows = week?.rows ?? [];
-  const names = rows.map(row => row.person.name);
   const dates = listDates(weekStart, addDays(weekStart, 6));
 
   return (
@@ -62,7 +73,6 @@ export function WeekGrid({
         renderItem={({ item: row }) => (
           <PersonRow
             row={row}
-            shortName={getShortName(row.person.name, names)}
             dates={dates}
             onSelect={(date, shift) => setSelection({ row, date, shift })}
           />
@@ -70,7 +80,7 @@ export function WeekGrid({
         ListFooterComponent={
           <Stack>
             <View style={[gridStyles.cardSegment, styles.cardBottom]}>
-              <QueryState compact query={query} skeleton={<GridSkeleton />}>
+              <QueryState compact query={query} skeleton={<GridSkeleton dates={dates} />}>
                 {() => null}
               </QueryState>
             </View>
@@ -87,7 +97,7 @@ export function WeekGrid({
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
-  skeleton: { padding: spacing.xs },
+  skeleton: { paddingBottom: spacing.sm },
   cardBottom: {
     minHeight: radii.lg,
     borderBottomWidth: 1,

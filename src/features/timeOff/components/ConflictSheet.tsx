@@ -20,7 +20,7 @@ export function ConflictSheet({ request, onApprove, onClose }: ConflictSheetProp
   return (
     <Sheet
       title={`Remove the ${noun} too?`}
-      subtitle={`Time off: ${formatDate(request.date, 'weekday')} · ${formatTimeOffHours(request)}`}
+      subtitle={`Off ${formatDate(request.date, 'weekday')} · ${formatTimeOffHours(request)}`}
       onClose={onClose}
       footer={
         <>

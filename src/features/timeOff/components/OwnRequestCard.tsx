@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, colors, ConfirmDialog, spacing, Text } from '../../../ui';
+import { Card, colors, ConfirmDialog, spacing, Stack, Text } from '../../../ui';
 import { useFormatters, WriteButton } from '../../common';
 import { formatTimeOffHours } from '../../schedule/scheduleText';
 import type { TimeOffRequest } from '../timeOff.service';
@@ -28,7 +28,6 @@ function CancelRequestButton({ request }: { request: TimeOffRequest }): ReactEle
         variant="secondary"
         size="small"
         offlineMessage={null}
-        style={styles.cancelButton}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
@@ -47,15 +46,23 @@ function CancelRequestButton({ request }: { request: TimeOffRequest }): ReactEle
 }
 
 export function OwnRequestCard({ request, isHighlighted }: OwnRequestCardProps): ReactElement {
+  const { reason, decidedByName, status } = request;
+  const hasDetails = reason !== null || decidedByName !== null || status === 'pending';
+
   return (
     <Card gap="xxs" style={[styles.card, isHighlighted && styles.highlighted]}>
-      <RequestRow request={request}>
-        {request.reason && <Text>{request.reason}</Text>}
-        {request.decidedByName && (
-          <Text variant="caption">Answered by {request.decidedByName}</Text>
-        )}
-      </RequestRow>
-      {request.status === 'pending' && <CancelRequestButton request={request} />}
+      <RequestRow request={request} />
+      {hasDetails && (
+        <Stack gap="sm" style={styles.details}>
+          {reason && (
+            <Card variant="inset">
+              <Text>{reason}</Text>
+            </Card>
+          )}
+          {decidedByName && <Text variant="caption">Answered by {decidedByName}</Text>}
+          {status === 'pending' && <CancelRequestButton request={request} />}
+        </Stack>
+      )}
     </Card>
   );
 }
@@ -63,5 +70,5 @@ export function OwnRequestCard({ request, isHighlighted }: OwnRequestCardProps):
 const styles = StyleSheet.create({
   card: { padding: 0 },
   highlighted: { borderColor: colors.accent },
-  cancelButton: { paddingHorizontal: spacing.card, paddingBottom: spacing.card },
+  details: { paddingHorizontal: spacing.card, paddingBottom: spacing.card },
 });

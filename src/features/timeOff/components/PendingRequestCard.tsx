@@ -17,7 +17,7 @@ export function PendingRequestCard({
   request,
   isHighlighted,
 }: PendingRequestCardProps): ReactElement {
-  const { formatDate, formatDateTime } = useFormatters();
+  const { formatDate } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const mutation = useDecideTimeOff(request.id);
   const { person, conflictingShifts } = request;
@@ -37,7 +37,7 @@ export function PendingRequestCard({
         <PersonAvatar person={person} />
         <Stack fill gap="xxs">
           <Text variant="bodyStrong">{person.name}</Text>
-          <Text variant="caption">Sent {formatDateTime(request.createdAt)}</Text>
+          <Text variant="caption">Asked on {formatDate(request.createdAt)}</Text>
         </Stack>
       </Inline>
       <Stack gap="xxs">

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { ListRow } from '../../../ui';
 import { useFormatters } from '../../common';
@@ -6,13 +6,8 @@ import { formatTimeOffHours } from '../../schedule/scheduleText';
 import type { TimeOffRequest } from '../timeOff.service';
 import { StatusPill } from './StatusPill';
 
-interface RequestRowProps {
-  request: TimeOffRequest;
-  children?: ReactNode;
-}
-
 /** A request as its author sees it. */
-export function RequestRow({ request, children }: RequestRowProps): ReactElement {
+export function RequestRow({ request }: { request: TimeOffRequest }): ReactElement {
   const { formatDate } = useFormatters();
 
   return (
@@ -21,8 +16,6 @@ export function RequestRow({ request, children }: RequestRowProps): ReactElement
       title={formatDate(request.date, 'weekday')}
       subtitle={formatTimeOffHours(request)}
       trailing={<StatusPill status={request.status} />}
-    >
-      {children}
-    </ListRow>
+    />
   );
 }

@@ -54,12 +54,10 @@ function DecidedRequestRow({ request }: { request: TimeOffRequest }): ReactEleme
     <ListRow
       leading={<PersonAvatar person={request.person} />}
       title={request.person.name}
-      subtitle={`By ${request.decidedByName}`}
+      subtitle={`${formatDate(request.date, 'weekday')} · ${formatTimeOffHours(request)}`}
       trailing={<StatusPill status={request.status} />}
     >
-      <Text variant="captionMedium">
-        {formatDate(request.date, 'weekday')} · {formatTimeOffHours(request)}
-      </Text>
+      <Text variant="caption">Answered by {request.decidedByName}</Text>
     </ListRow>
   );
 }
