@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { parseWallClock } from '../src/core/format';
 import { expect, openDeepLink, openTab, signIn, test } from './harness';
 import {
   createShift,
@@ -11,6 +12,8 @@ import {
 } from './harness/schedule';
 
 const MS_PER_MINUTE = 60_000;
+/** Several runs of the server's reminder job. */
+const REMINDER_TIMEOUT_MS = 60_000;
 
 function openSchedule(page: Page, date: string): Promise<void> {
   return openDeepLink(page, `salonside://schedule?date=${date}`);
@@ -128,6 +131,22 @@ test('the reminder on the phone follows a moved shift and ends with a deleted on
   await managerPage.getByRole('button', { name: 'Delete shift' }).click();
   await managerPage.getByRole('button', { name: 'Yes, delete' }).click();
   await expect.poll(() => listReminderTimes(employeePage)).toEqual([]);
+});
+
+test('the server reminds of a shift that starts within the hour', async ({ page, store }) => {
+  const maya = await store.createEmployee();
+  await signIn(page, maya);
+  await openTab(page, 'Schedule');
+  await page.getByRole('button', { name: 'Turn on' }).click();
+  await publishWeek(store, 0);
+  const { now } = await store.managerApi.get<{ now: string }>('/store');
+  const startTime = parseWallClock(now).add(30, 'minute').format('HH:mm');
+
+  await createShift(store, maya, store.getDate(), { startTime, endTime: '23:00' });
+
+  await expect(page.getByRole('button', { name: /^Notification: Your shift starts/ })).toBeVisible({
+    timeout: REMINDER_TIMEOUT_MS,
+  });
 });
 
 test('signing out cancels the reminders on the phone', async ({ page, store }) => {

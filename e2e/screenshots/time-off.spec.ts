@@ -14,7 +14,7 @@ test('Inbox', async ({ page, capture }) => {
   await signIn(page, getSalonAccount('dana'));
   await openTab(page, 'Schedule');
   await page.getByRole('radio', { name: /^Time off/ }).click();
-  await expect(page.getByText('Answered')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Answered' })).toBeVisible();
   await capture('inbox', { includeTall: true });
 
   await page.getByRole('button', { name: /^Approve Jordan/ }).click();

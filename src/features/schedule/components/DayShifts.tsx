@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDuration, getDayDifference } from '../../../core/format';
+import { formatDuration, getDayDifference, getWeekStart } from '../../../core/format';
 import { useSession } from '../../../stores/session.store';
 import { colors, ListRow, Pill, radii, RowGroup } from '../../../ui';
 import { useFormatters } from '../../common';
@@ -23,9 +23,14 @@ function describeShift(shift: Shift): string {
 }
 
 export function DayShifts({ date, monthShifts }: DayShiftsProps): ReactElement {
-  const { today } = useSession();
+  const { store, today } = useSession();
   const { formatRelativeDate } = useFormatters();
   const shifts = monthShifts.filter(shift => shift.date === date);
+  // A shift elsewhere in the week shows that the week is published.
+  const isKnownDayOff = monthShifts.some(
+    shift =>
+      getWeekStart(shift.date, store.firstWeekday) === getWeekStart(date, store.firstWeekday),
+  );
   const hasRelativeName = Math.abs(getDayDifference(today, date)) <= 1;
 
   return (
@@ -34,7 +39,9 @@ export function DayShifts({ date, monthShifts }: DayShiftsProps): ReactElement {
         <ListRow
           icon="calendar-blank-outline"
           title={monthShifts.length === 0 ? 'No shifts this month' : 'No shifts this day'}
-          subtitle="Shifts appear once your manager publishes the week."
+          subtitle={
+            isKnownDayOff ? undefined : 'Shifts appear once your manager publishes the week.'
+          }
         />
       )}
       {shifts.map(shift => (
