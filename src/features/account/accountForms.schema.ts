@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { newPinSchema, pinSchema } from '../auth/pin.schema';
-import { createOptionalTextSchema, createRequiredTextSchema } from '../forms';
+import { createEmailSchema, createOptionalTextSchema, createRequiredTextSchema } from '../forms';
 
 const MAX_PHONE_LENGTH = 40;
 const MAX_ADDRESS_LENGTH = 200;
@@ -11,11 +11,7 @@ export const profileFormSchema = z.object({
   name: createRequiredTextSchema('Enter your name'),
   phone: createOptionalTextSchema(MAX_PHONE_LENGTH),
   address: createOptionalTextSchema(MAX_ADDRESS_LENGTH),
-  alertEmail: createOptionalTextSchema(MAX_EMAIL_LENGTH).pipe(
-    z
-      .email({ pattern: z.regexes.unicodeEmail, error: 'Enter an address like name@example.com' })
-      .nullable(),
-  ),
+  alertEmail: createOptionalTextSchema(MAX_EMAIL_LENGTH).pipe(createEmailSchema().nullable()),
 });
 
 export const changePinFormSchema = z

@@ -9,6 +9,7 @@ export type PhotoAction = PhotoSource | 'remove';
 
 interface PhotoEditor {
   pendingAction: PhotoAction | null;
+  isSaving: boolean;
   isCameraDenied: boolean;
   errorMessage: string | undefined;
   runAction: (action: PhotoAction) => Promise<void>;
@@ -76,5 +77,6 @@ export function usePhotoEditor(onSaved: () => void): PhotoEditor {
       .catch(() => setErrorMessage('Couldn’t open Settings. Open it from your home screen.'));
   }
 
-  return { pendingAction, isCameraDenied, errorMessage, runAction, openSettings };
+  const isSaving = upload.isPending || removal.isPending;
+  return { pendingAction, isSaving, isCameraDenied, errorMessage, runAction, openSettings };
 }

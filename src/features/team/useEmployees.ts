@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { ROOTS_BY_EVENT } from '../../core/realtime';
 import { useWriteMutation, type WriteMutation } from '../common';
@@ -42,8 +42,15 @@ export function useUpdateEmployee(
   employeeId: string,
   successMessage: string,
 ): WriteMutation<Employee, EmployeeUpdate> {
+  const queryClient = useQueryClient();
+
   return useWriteMutation({
     mutationFn: changes => updateEmployee(employeeId, changes),
+    // A form reopened before the refetch must start from the saved values.
+    onSuccess: saved =>
+      queryClient.setQueryData<Employee[]>(teamKeys.employees, employees =>
+        employees?.map(employee => (employee.id === saved.id ? saved : employee)),
+      ),
     invalidates: ROOTS_BY_EVENT['employee.updated'],
     successMessage,
     errorMessages: EMPLOYEE_ERROR_MESSAGES,

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { ROOTS_BY_EVENT } from '../../core/realtime';
 import { useWriteMutation, type WriteMutation } from '../common';
@@ -30,8 +30,15 @@ export function useUpdateSalaryGroup(
   groupId: string,
   successMessage: string,
 ): WriteMutation<SalaryGroup, SalaryGroupUpdate> {
+  const queryClient = useQueryClient();
+
   return useWriteMutation({
     mutationFn: changes => updateSalaryGroup(groupId, changes),
+    // A form reopened before the refetch must start from the saved values.
+    onSuccess: saved =>
+      queryClient.setQueryData<SalaryGroup[]>(teamKeys.salaryGroups, groups =>
+        groups?.map(group => (group.id === saved.id ? saved : group)),
+      ),
     invalidates: ROOTS_BY_EVENT['pay.updated'],
     successMessage,
     errorDisplay: 'inline',

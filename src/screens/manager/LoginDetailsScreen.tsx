@@ -4,7 +4,7 @@ import { Share } from 'react-native';
 import { showToast, StackScreen, useAppNavigation, useRouteParams } from '../../features/common';
 import { LoginDetailsCard } from '../../features/team/components/LoginDetailsCard';
 import { useSession } from '../../stores/session.store';
-import { Avatar, Button, Stack, Text } from '../../ui';
+import { Avatar, Button, Inline, Stack, Text } from '../../ui';
 
 const AVATAR_SIZE = 72;
 
@@ -20,13 +20,13 @@ export function LoginDetailsScreen(): ReactElement {
 
   return (
     <StackScreen footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
-      <Stack gap="sm" align="center">
-        <Avatar name={name} personId={employeeId} size={AVATAR_SIZE} />
+      <Stack gap="sm">
+<Inline justify="center"><Avatar name={name} personId={employeeId} size={AVATAR_SIZE} /></Inline>
         <Text role="heading" variant="titleSmall" align="center">
           {name} is on the team
         </Text>
         <Text color="textSecondary" align="center">
-          Hand over this login. It works in the app and at the register.
+          Hand over this login for the app and the register.
         </Text>
       </Stack>
       <LoginDetailsCard storeCode={store.code} username={username} />

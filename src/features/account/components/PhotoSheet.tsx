@@ -14,13 +14,13 @@ const ACTION_BUTTONS = [
 /** Stays open during the picker and the upload: iOS cannot present a picker over a closing modal. */
 export function PhotoSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { user } = useSession();
-  const { pendingAction, isCameraDenied, errorMessage, runAction, openSettings } =
+  const { pendingAction, isSaving, isCameraDenied, errorMessage, runAction, openSettings } =
     usePhotoEditor(onClose);
   const buttons = ACTION_BUTTONS.filter(({ action }) => action !== 'remove' || user.photoUrl);
 
   // Closing during an upload would hide its failure.
   function requestClose(): void {
-    if (pendingAction === null) {
+    if (!isSaving) {
       onClose();
     }
   }

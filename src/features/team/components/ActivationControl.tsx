@@ -11,7 +11,7 @@ const ACTIONS = {
     label: 'Deactivate',
     successMessage: 'Account deactivated',
     message:
-      'They’re signed out and can’t use the app or the register. They’re clocked out, and their future shifts and pending requests are removed.\n\nTheir sales, hours and pay stay, and you can reactivate them later.',
+      'They’ll be signed out and clocked out, and can’t use the app or the register. Their future shifts and pending requests are removed.\n\nTheir sales, hours and pay stay, and you can reactivate them later.',
   },
   reactivate: {
     active: true,

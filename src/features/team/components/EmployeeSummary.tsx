@@ -31,11 +31,11 @@ export function EmployeeSummary({ employee }: { employee: Employee }): ReactElem
     <>
       <Inline>
         <PersonAvatar person={employee} size={AVATAR_SIZE} />
-        <Stack fill gap="xs" align="flex-start">
+        <Stack fill gap="xs">
           <Text role="heading" variant="titleSmall">
             {employee.name}
           </Text>
-          <StatusPill employee={employee} />
+          <Inline><StatusPill employee={employee} /></Inline>
         </Stack>
       </Inline>
       {employee.lockedUntil ? (

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
 import { createId } from '../../../core/api';
-import { formatCount } from '../../../core/format';
 import { useSession } from '../../../stores/session.store';
 import { EqualColumns, Notice } from '../../../ui';
 import {
@@ -69,7 +68,7 @@ export function SalaryGroupForm({ group }: { group?: SalaryGroup }): ReactElemen
             control={form.control}
             name="effectiveDate"
             label="Applies from"
-            hint={`New rates start on this day for the ${formatCount(group.memberCount, 'person', 'people')} in this group. Pay for earlier days stays as it is.`}
+            hint="New rates start on this day for everyone in the group. Pay for earlier days stays as it is."
           />
           {form.watch('effectiveDate') < today && (
             <Notice

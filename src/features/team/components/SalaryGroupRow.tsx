@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatCount } from '../../../core/format';
 import { useSession } from '../../../stores/session.store';
-import { ListRow, Pill } from '../../../ui';
+import { Inline, ListRow, Pill } from '../../../ui';
 import { useAppNavigation, useFormatters } from '../../common';
 import type { SalaryGroup } from '../team.service';
 import { useRateFormatter } from '../useRateFormatter';
@@ -22,12 +22,13 @@ export function SalaryGroupRow({ group }: { group: SalaryGroup }): ReactElement 
       icon="cash-multiple"
       title={group.name}
       subtitle={`${formatRate(group)} · ${formatCount(group.memberCount, 'person', 'people')}`}
-      trailing={
-        nextChangeDate ? (
-          <Pill tone="accent" label={`Changes ${formatDate(nextChangeDate)}`} />
-        ) : null
-      }
       onPress={() => navigation.navigate('SalaryGroupForm', { groupId: group.id })}
-    />
+    >
+      {nextChangeDate ? (
+        <Inline>
+          <Pill tone="accent" label={`Changes ${formatDate(nextChangeDate)}`} />
+        </Inline>
+      ) : null}
+    </ListRow>
   );
 }

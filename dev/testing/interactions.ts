@@ -1,0 +1,15 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits for the button, presses it, and flushes the promises that the press starts. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+/** `valuesByLabel` maps the label of each text field to the text to enter. */
+export async function fillFields(valuesByLabel: Record<string, string>): Promise<void> {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    const field = await screen.findByLabelText(label);
+    await act(async () => fireEvent.changeText(field, value));
+  }
+}
