@@ -1,16 +1,19 @@
 import type { Page } from '@playwright/test';
 import {
+  choosePhoto,
   createAccountClient,
+  drawPortrait,
   enterPin,
   expect,
+  fillFields,
+  getButton,
+  getField,
   goOffline,
   openTab,
   signIn,
   test,
   type Account,
 } from './harness';
-import { fillFields, getButton, getField } from './harness/controls';
-import { choosePhoto, drawPortrait } from './harness/photos';
 
 async function openAccountTab(page: Page, employee: Account): Promise<void> {
   await signIn(page, employee);

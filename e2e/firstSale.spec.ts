@@ -1,5 +1,4 @@
-import { expect, openTab, signIn, test } from './harness';
-import { chooseOption, fillFields, getButton } from './harness/controls';
+import { chooseOption, expect, fillFields, getButton, openTab, signIn, test } from './harness';
 
 test('from an empty store, a manager reaches a first sale with only the app and the register', async ({
   page,

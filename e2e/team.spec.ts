@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
 import {
+  chooseDate,
+  chooseOption,
   createAccountClient,
   expect,
+  fillFields,
+  getButton,
   goOffline,
   openTab,
   signIn,
@@ -9,7 +13,6 @@ import {
   type TestStore,
   type TestUser,
 } from './harness';
-import { chooseDate, chooseOption, fillFields, getButton } from './harness/controls';
 
 async function openTeam(page: Page, store: TestStore): Promise<void> {
   await signIn(page, store.manager);

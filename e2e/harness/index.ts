@@ -1,9 +1,11 @@
 export { expect } from '@playwright/test';
 export * from './accounts';
+export * from './controls';
 export * from './email';
 export * from './fixtures';
 export * from './navigation';
 export * from './network';
 export * from './notifications';
+export * from './photos';
 export * from './seededSalon';
 export * from './testStore';

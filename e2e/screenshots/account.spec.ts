@@ -1,7 +1,11 @@
 import {
+  choosePhoto,
   createAccountClient,
   createTestStore,
+  drawPortrait,
   expect,
+  fillFields,
+  getButton,
   getSalonAccount,
   goOffline,
   holdRequests,
@@ -9,8 +13,6 @@ import {
   signIn,
   test,
 } from '../harness';
-import { fillFields, getButton } from '../harness/controls';
-import { choosePhoto, drawPortrait } from '../harness/photos';
 
 test('An employee’s account', async ({ page, capture }) => {
   await signIn(page, getSalonAccount('maya'));

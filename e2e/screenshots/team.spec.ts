@@ -1,9 +1,13 @@
 import type { Page } from '@playwright/test';
 import {
   abortRequests,
+  chooseDate,
+  chooseOption,
   createAccountClient,
   expect,
   failRequests,
+  fillFields,
+  getButton,
   getSalonAccount,
   goOffline,
   holdRequests,
@@ -13,7 +17,6 @@ import {
   test,
   type Account,
 } from '../harness';
-import { chooseDate, chooseOption, fillFields, getButton } from '../harness/controls';
 
 const LONG_NAME = 'Alexandrina Wolfeschlegelsteinhausen-Díaz';
 const LONG_GROUP_NAME = 'Senior color specialist and team trainer';

@@ -17,7 +17,14 @@ export function EmployeeFormScreen(): ReactElement {
     return <NewEmployeeForm groups={groups} />;
   }
   if (groups && employee) {
-    return <EditEmployeeForm key={employee.id} employee={employee} groups={groups} />;
+    return (
+      <EditEmployeeForm
+        key={employee.id}
+        employee={employee}
+        groups={groups}
+        queries={[employeesQuery, groupsQuery]}
+      />
+    );
   }
   return (
     <FormPlaceholder

@@ -21,7 +21,9 @@ export function LoginDetailsScreen(): ReactElement {
   return (
     <StackScreen footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
       <Stack gap="sm">
-<Inline justify="center"><Avatar name={name} personId={employeeId} size={AVATAR_SIZE} /></Inline>
+        <Inline justify="center">
+          <Avatar name={name} personId={employeeId} size={AVATAR_SIZE} />
+        </Inline>
         <Text role="heading" variant="titleSmall" align="center">
           {name} is on the team
         </Text>

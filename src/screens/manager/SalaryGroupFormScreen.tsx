@@ -12,6 +12,6 @@ export function SalaryGroupFormScreen(): ReactElement {
   return groupId && !group ? (
     <FormPlaceholder query={query} notFoundMessage="We couldn’t find this salary group." />
   ) : (
-    <SalaryGroupForm key={groupId} group={group} />
+    <SalaryGroupForm key={groupId} group={group} queries={[query]} />
   );
 }

@@ -3,7 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { ConfirmDialog, KeyboardScrollView, spacing } from '../../../ui';
-import { StackScreen, useAppNavigation } from '../../common';
+import { StackScreen, useAppNavigation, type ScreenQuery } from '../../common';
 import { useDiscardPrompt } from '../useDiscardPrompt';
 import { useFormSubmit, type FormSubmitOptions } from '../useFormSubmit';
 import { SubmitButton, type SubmitButtonOptions } from './SubmitButton';
@@ -17,6 +17,8 @@ type FormScreenProps<Input extends FieldValues, Output, Result> = FormSubmitOpti
     /** Replaces the route's header title. */
     title?: string;
     headerAction?: ReactNode;
+    /** The queries whose data the screen shows. They give the offline banner its time. */
+    queries?: ScreenQuery[];
     /** Pinned above the submit button, e.g. a running total. */
     summary?: ReactNode;
     children: ReactNode;
@@ -29,6 +31,7 @@ type FormScreenProps<Input extends FieldValues, Output, Result> = FormSubmitOpti
 export function FormScreen<Input extends FieldValues, Output, Result>({
   title,
   headerAction,
+  queries,
   summary,
   children,
   form,
@@ -52,6 +55,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
     <StackScreen
       title={title}
       action={headerAction}
+      queries={queries}
       scrollable={false}
       footer={
         <>

@@ -3,6 +3,7 @@ import { FormProvider } from 'react-hook-form';
 
 import { useSession } from '../../../stores/session.store';
 import { Notice, SectionHeader } from '../../../ui';
+import type { ScreenQuery } from '../../common';
 import { FormDateField, FormScreen, useZodForm } from '../../forms';
 import { employeeFormSchema, getEmployeeChanges } from '../employeeForm.schema';
 import type { Employee, SalaryGroup } from '../team.service';
@@ -16,9 +17,14 @@ import { UpcomingAssignment } from './UpcomingAssignment';
 interface EditEmployeeFormProps {
   employee: Employee;
   groups: SalaryGroup[];
+  queries: ScreenQuery[];
 }
 
-export function EditEmployeeForm({ employee, groups }: EditEmployeeFormProps): ReactElement {
+export function EditEmployeeForm({
+  employee,
+  groups,
+  queries,
+}: EditEmployeeFormProps): ReactElement {
   const { today, user } = useSession();
   const [initial] = useState(employee);
   const update = useUpdateEmployee(employee.id, 'Changes saved');
@@ -35,6 +41,7 @@ export function EditEmployeeForm({ employee, groups }: EditEmployeeFormProps): R
   return (
     <FormScreen
       form={form}
+      queries={queries}
       submitLabel="Save changes"
       errorMessages={EMPLOYEE_ERROR_MESSAGES}
       errorFields={{ username_taken: 'username' }}

@@ -35,7 +35,9 @@ export function EmployeeSummary({ employee }: { employee: Employee }): ReactElem
           <Text role="heading" variant="titleSmall">
             {employee.name}
           </Text>
-          <Inline><StatusPill employee={employee} /></Inline>
+          <Inline>
+            <StatusPill employee={employee} />
+          </Inline>
         </Stack>
       </Inline>
       {employee.lockedUntil ? (

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { createId } from '../../../core/api';
 import { useSession } from '../../../stores/session.store';
 import { EqualColumns, Notice } from '../../../ui';
+import type { ScreenQuery } from '../../common';
 import {
   FormAmountField,
   FormDateField,
@@ -23,8 +24,13 @@ import { RateHistory } from './RateHistory';
 
 const MIN_FIELD_WIDTH = 130;
 
-/** Creates a group when `group` is undefined. */
-export function SalaryGroupForm({ group }: { group?: SalaryGroup }): ReactElement {
+interface SalaryGroupFormProps {
+  /** Undefined for a new group. */
+  group: SalaryGroup | undefined;
+  queries: ScreenQuery[];
+}
+
+export function SalaryGroupForm({ group, queries }: SalaryGroupFormProps): ReactElement {
   const { store, today } = useSession();
   const [id] = useState(() => group?.id ?? createId());
   const [initialValues] = useState(() => getSalaryGroupFormValues(group, today));
@@ -42,6 +48,7 @@ export function SalaryGroupForm({ group }: { group?: SalaryGroup }): ReactElemen
   return (
     <FormScreen
       form={form}
+      queries={queries}
       title={group ? undefined : 'New salary group'}
       submitLabel={group ? 'Save changes' : 'Add group'}
       onSubmit={saveGroup}
