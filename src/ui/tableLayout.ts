@@ -3,7 +3,7 @@ import { spacing, typography } from './tokens';
 
 export const COLUMN_GAP = 10;
 /** Text columns wrap at this width, in em. Figure columns never wrap. */
-const MIN_TEXT_COLUMN_WIDTH = 5.8;
+const MIN_TEXT_COLUMN_WIDTH = 6.3;
 /** The advance of an `overline` letter, in points. */
 const HEADER_CHARACTER_WIDTH = 8.4;
 

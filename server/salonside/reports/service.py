@@ -34,7 +34,7 @@ class ReportDefinition:
     note: str
 
 
-_NET_SALES_NOTE = "Net sales are after discounts, and before tax and tips."
+_NET_SALES_NOTE = "Net sales leave out discounts, tax and tips."
 
 DEFINITIONS = {
     ReportType.SALES: ReportDefinition(

@@ -27,7 +27,7 @@ export function ShareChart({
 
   return (
     <View accessible role="img" aria-label={`${title}: ${points.map(describePoint).join(', ')}`}>
-      <Inline gap="xl" wrap>
+      <Inline gap="lg" justify="center" wrap>
         <Svg width={SIZE} height={SIZE}>
           {points.map((point, index) => (
             <Circle
@@ -63,6 +63,6 @@ export function ShareChart({
 }
 
 const styles = StyleSheet.create({
-  legend: { flexGrow: 1, flexBasis: 110 },
+  legend: { flexGrow: 1, flexBasis: 170 },
   swatch: { width: 10, height: 10, borderRadius: radii.pill },
 });

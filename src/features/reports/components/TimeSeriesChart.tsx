@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
-import { colors, Stack, Text, useLayoutSize } from '../../../ui';
+import { colors, Inline, Stack, Text, useLayoutSize } from '../../../ui';
 import { layOutBars } from '../chartGeometry';
 import { describePoint, sortByValue, type ChartPoint } from '../chartPoints';
 
@@ -47,10 +47,12 @@ export function TimeSeriesChart({
 
   return (
     <Stack gap="sm">
-      <Text variant="caption" aria-live="polite">
-        {tappedIndex === null && 'Tap a bar for its figure · '}
-        <Text variant="label">{describePoint(points[selectedIndex] ?? rankedPoints[0])}</Text>
-      </Text>
+      <Inline gap="sm" justify="space-between" wrap>
+        <Text variant="label" aria-live="polite">
+          {describePoint(points[selectedIndex])}
+        </Text>
+        <Text variant="micro">Tap a bar</Text>
+      </Inline>
       <View accessible role="img" aria-label={summary} onLayout={onLayout}>
         <Svg width="100%" height={CHART_HEIGHT}>
           {bars.map((bar, index) => (
