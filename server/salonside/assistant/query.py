@@ -170,6 +170,18 @@ class Query(FrozenModel):
     def create_refusal(cls, reason: RefusalReason, term: str | None = None) -> Self:
         return cls(intent=Intent.OUT_OF_SCOPE, refusal=Refusal(reason=reason, term=term))
 
+    def list_entities(self) -> list[Entity]:
+        """Return every entity that the query holds, in any role."""
+        return [
+            *(entity for entity in (self.employee, self.item) if entity),
+            *(self.comparison.entities if self.comparison else ()),
+            *(self.ambiguity.candidates if self.ambiguity else ()),
+        ]
+
+    @property
+    def employee_id(self) -> UUID | None:
+        return self.employee.id if self.employee else None
+
     @property
     def entity_name(self) -> str | None:
         """The value of `query.entity` in the API."""
