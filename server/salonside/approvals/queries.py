@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from typing import cast
 from uuid import UUID
@@ -11,7 +11,9 @@ from salonside.access.people import load_people
 from salonside.approvals.schemas import ApprovalQuery, ApprovalRead
 from salonside.core.errors import NotFoundError
 from salonside.core.pagination import fetch_page
+from salonside.core.periods import DateRange
 from salonside.core.schemas import Page
+from salonside.core.store_profile import StoreProfile
 from salonside.models.receipts import ApprovalStatus, PriceApproval, Receipt
 from salonside.receipts.views import dump_approval
 
@@ -55,6 +57,24 @@ async def list_approvals(
     )
     items = await load_approval_reads(session, store_id, approvals)
     return Page(items=items, next_cursor=next_cursor)
+
+
+async def list_approvals_in_range(
+    session: AsyncSession,
+    store: StoreProfile,
+    date_range: DateRange | None,
+    statuses: Collection[ApprovalStatus],
+) -> list[PriceApproval]:
+    """Return the newest first. As in `list_approvals`, decided ones alone go by decision time."""
+    includes_pending = ApprovalStatus.PENDING in statuses
+    timestamp = col(PriceApproval.created_at if includes_pending else PriceApproval.decided_at)
+    statement = select(PriceApproval).where(
+        PriceApproval.store_id == store.id, col(PriceApproval.status).in_(statuses)
+    )
+    if date_range:
+        start, end = store.get_instant_bounds(date_range)
+        statement = statement.where(timestamp >= start, timestamp < end)
+    return list(await session.exec(statement.order_by(timestamp.desc())))
 
 
 async def load_approval_reads(

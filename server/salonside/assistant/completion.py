@@ -50,7 +50,7 @@ def complete_query(query: Query, context: QuestionContext) -> Query:
     if _has_unsupported_filter(query):
         return Query.create_refusal(RefusalReason.UNSUPPORTED_DATA)
 
-    allowed_qualifiers = QUALIFIERS_BY_INTENT.get(query.intent, ())
+    allowed_qualifiers = _get_allowed_qualifiers(query)
     changes: dict[str, object] = {
         "qualifiers": tuple(each for each in allowed_qualifiers if each in query.qualifiers)
     }
@@ -60,6 +60,13 @@ def complete_query(query: Query, context: QuestionContext) -> Query:
         date_range = context.calendar.get_period_range(period, context.today)
         changes |= {"date_range": date_range, "is_default_range": True}
     return query.model_copy(update=changes)
+
+
+def _get_allowed_qualifiers(query: Query) -> tuple[Qualifier, ...]:
+    """A comparison keeps its metric's qualifiers: "sales tax vs last month" is about tax."""
+    if query.intent is Intent.COMPARISON and query.metric not in (None, Metric.QUANTITY):
+        return QUALIFIERS_BY_INTENT.get(Intent(str(query.metric)), ())
+    return QUALIFIERS_BY_INTENT.get(query.intent, ())
 
 
 def _get_default_period(query: Query) -> Period | None:

@@ -70,6 +70,12 @@ class StoreCalendar:
         start_date = day - timedelta(days=(day.weekday() - self.first_weekday) % 7)
         return DateRange(start_date, start_date + timedelta(days=6))
 
+    def extend_to_whole_weeks(self, date_range: DateRange) -> DateRange:
+        return DateRange(
+            self.get_week_range(date_range.start_date).start_date,
+            self.get_week_range(date_range.end_date).end_date,
+        )
+
     def get_pay_period_range(self, day: date) -> DateRange:
         if self.pay_period_type is PayPeriodType.SEMIMONTHLY:
             return _get_half_month_range(day)

@@ -66,19 +66,22 @@ async def count_flagged_entries(
     )
 
 
-async def _find_overtime_weeks(
-    session: AsyncSession, store: StoreProfile, pay_period: DateRange
-) -> defaultdict[UUID, list[OvertimeWeek]]:
-    get_week_range = store.calendar.get_week_range
-    whole_weeks = DateRange(
-        get_week_range(pay_period.start_date).start_date,
-        get_week_range(pay_period.end_date).end_date,
-    )
+async def sum_minutes_by_week(
+    session: AsyncSession, store: StoreProfile, date_range: DateRange
+) -> Counter[tuple[UUID, DateRange]]:
+    """Return each person's worked minutes in every whole week that `date_range` touches."""
+    whole_weeks = store.calendar.extend_to_whole_weeks(date_range)
     minutes_by_week: Counter[tuple[UUID, DateRange]] = Counter()
     worked_minutes = await load_worked_minutes(session, store, whole_weeks)
     for (user_id, day), minutes in sorted(worked_minutes.items()):
-        minutes_by_week[user_id, get_week_range(day)] += minutes
+        minutes_by_week[user_id, store.calendar.get_week_range(day)] += minutes
+    return minutes_by_week
 
+
+async def _find_overtime_weeks(
+    session: AsyncSession, store: StoreProfile, pay_period: DateRange
+) -> defaultdict[UUID, list[OvertimeWeek]]:
+    minutes_by_week = await sum_minutes_by_week(session, store, pay_period)
     overtime_weeks = defaultdict(list)
     for (user_id, week), minutes in minutes_by_week.items():
         if minutes > OVERTIME_THRESHOLD_MINUTES:

@@ -6,14 +6,14 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Row
-from sqlmodel import col
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from salonside.access.caller import Caller
 from salonside.core.errors import InvalidFieldError
 from salonside.core.pagination import fetch_page
-from salonside.core.periods import ONE_DAY
+from salonside.core.periods import ONE_DAY, DateRange
 from salonside.core.schemas import Page
 from salonside.core.store_profile import StoreProfile
 from salonside.core.text import fold_text
@@ -40,6 +40,20 @@ async def list_receipts(
         id_column=col(Receipt.id),
     )
     return Page(items=[_to_summary(row) for row in rows], next_cursor=next_cursor)
+
+
+async def list_voided_receipts(
+    session: AsyncSession, store_id: UUID, date_range: DateRange, employee_id: UUID | None
+) -> list[Receipt]:
+    """Return the voided receipts that were rung within `date_range`, newest first."""
+    statement = select(Receipt).where(
+        Receipt.store_id == store_id,
+        col(Receipt.business_date).between(date_range.start_date, date_range.end_date),
+        Receipt.status == ReceiptStatus.VOIDED,
+    )
+    if employee_id:
+        statement = statement.where(Receipt.employee_id == employee_id)
+    return list(await session.exec(statement.order_by(col(Receipt.created_at).desc())))
 
 
 # Building the statement takes longer than running it, and it depends on the store alone.

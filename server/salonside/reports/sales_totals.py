@@ -1,13 +1,13 @@
 """Sums over completed receipts, their lines and their payments. The assistant uses them too."""
 
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, distinct, func, select
+from sqlalchemy import ColumnElement, Select, and_, distinct, func, select
 from sqlalchemy.orm import Mapped
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -147,15 +147,29 @@ async def sum_payments_by_method(
     session: AsyncSession, scope: SalesScope
 ) -> dict[PaymentMethod, PaymentTotals]:
     """Return the methods that were used, largest amount first."""
-    statement = (
-        select(col(Payment.method), func.count(), func.sum(Payment.amount), func.sum(Payment.tip))
-        .join_from(Payment, Receipt)
-        .where(_match_parts(Payment, scope))
-        .group_by(col(Payment.method))
-        .order_by(func.sum(Payment.amount).desc(), col(Payment.method))
+    rows = await fetch_rows(session, _select_payment_totals(scope, col(Payment.method)))
+    return {method: PaymentTotals(*totals) for method, *totals in rows}
+
+
+async def sum_payments_by_employee(
+    session: AsyncSession, scope: SalesScope, methods: Collection[PaymentMethod]
+) -> dict[UUID, PaymentTotals]:
+    """Empty `methods` means every method."""
+    statement = _select_payment_totals(scope, col(Payment.employee_id)).where(
+        col(Payment.method).in_(methods or list(PaymentMethod))
     )
     rows = await fetch_rows(session, statement)
-    return {method: PaymentTotals(*totals) for method, *totals in rows}
+    return {employee_id: PaymentTotals(*totals) for employee_id, *totals in rows}
+
+
+def _select_payment_totals(scope: SalesScope, group_column: Mapped[Any]) -> Select[Any]:
+    return (
+        select(group_column, func.count(), func.sum(Payment.amount), func.sum(Payment.tip))
+        .join_from(Payment, Receipt)
+        .where(_match_parts(Payment, scope))
+        .group_by(group_column)
+        .order_by(func.sum(Payment.amount).desc(), group_column)
+    )
 
 
 def _match_parts(table: type[ReceiptLine | Payment], scope: SalesScope) -> ColumnElement[bool]:

@@ -23,7 +23,14 @@ interface PagedListProps<Item> {
   errorMessages?: ErrorMessages;
 }
 
-function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }): ReactElement | null {
+export function loadNextPage<Item>(query: PagedQuery<Item>): void {
+  // `fetchNextPage` would cancel a refetch in progress and leave stale pages on screen.
+  if (query.hasNextPage && !query.isFetching) {
+    query.fetchNextPage();
+  }
+}
+
+export function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }): ReactElement | null {
   const isOnline = useIsOnline();
 
   if (!query.hasNextPage) {
@@ -55,13 +62,6 @@ export function PagedList<Item extends { id: string }>({
   const scrollProps = useContext(ScrollPropsContext);
   const items = query.data ?? [];
 
-  function loadNextPage(): void {
-    // `fetchNextPage` would cancel a refetch in progress and leave stale pages on screen.
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
-
   return (
     <FlashList
       {...scrollProps}
@@ -78,7 +78,7 @@ export function PagedList<Item extends { id: string }>({
       }
       // The default scrolls to keep the first visible row in place, which hides a row added above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
       ListEmptyComponent={
         <QueryState query={query} skeleton={skeleton} errorMessages={errorMessages}>

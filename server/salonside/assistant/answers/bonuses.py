@@ -73,7 +73,9 @@ async def answer_bonuses(context: AnswerContext, query: Query) -> Answer:
         ]
         running.sort(key=lambda each: each.progress.percent, reverse=not is_ascending(query))
         rows = rows or [_build_progress_row(query, each) for each in running]
-    return Answer(join_sentences(*sentences), rows, _LINK, row_limit=get_row_limit(query, _ROW_LIMIT))
+    return Answer(
+        join_sentences(*sentences), rows, _LINK, row_limit=get_row_limit(query, _ROW_LIMIT)
+    )
 
 
 def _matches_item_filter(context: AnswerContext, query: Query, rule: BonusRule) -> bool:

@@ -124,7 +124,9 @@ async def _compare_entities(
         get_metric_noun(query if is_by_employee else query.model_copy(update={"item": None})),
         context.describe_period(get_date_range(query)),
         emphasize_phrase(describe(first.figure)),
-        join_list([compose_phrase("{} for {}", describe(each.figure), each.name) for each in others]),
+        join_list(
+            [compose_phrase("{} for {}", describe(each.figure), each.name) for each in others]
+        ),
     )
     link_query = query if is_by_employee else sides[0]
     link = create_metric_link(context, link_query, is_by_employee=is_by_employee)

@@ -123,7 +123,8 @@ async def _answer_by_employee(context: AnswerContext, query: Query) -> Answer:
     scope, methods = build_sales_scope(context, query), list_payment_methods(query)
     by_employee = await sum_payments_by_employee(context.session, scope, methods)
     entries = sort_entries(
-        query, (RankedEntry(context.get_name(key), each.amount) for key, each in by_employee.items())
+        query,
+        (RankedEntry(context.get_name(key), each.amount) for key, each in by_employee.items()),
     )
     period = context.describe_period(get_date_range(query))
     link = create_report_link(context, query, ReportType.PAYMENTS)

@@ -123,7 +123,10 @@ def _describe_own_shifts(
         describe_duration(sum(map(get_duration_minutes, shifts))),
     )
     if upcoming := [shift for shift in shifts if shift.date >= context.today]:
-        day, times = describe_day(upcoming[0].date, context.today), _describe_times(context, upcoming[0])
+        day, times = (
+            describe_day(upcoming[0].date, context.today),
+            _describe_times(context, upcoming[0]),
+        )
         order = "next" if get_date_range(query).start_date <= context.today else "first"
         phrase = join_sentences(phrase, compose_phrase("The {} is {}, {}.", order, day, times))
     rows = [
@@ -182,7 +185,9 @@ def _describe_ranking(
     entries = sort_entries(
         query, (RankedEntry(name, Decimal(minutes)) for name, minutes in minutes_by_name.items())
     )
-    verb = select_tense(context, query, select_verb(len(list_leaders(entries)), "has", "have"), "had")
+    verb = select_tense(
+        context, query, select_verb(len(list_leaders(entries)), "has", "have"), "had"
+    )
     superlative = "fewest" if is_ascending(query) else "most"
     result = compose_phrase("{} the {} scheduled hours {}", verb, superlative, period)
     phrase = describe_leaders(entries, result, describe_duration(int(entries[0].figure)))

@@ -7,6 +7,7 @@ from salonside.assistant.answers.filters import has_product_filter, list_matchin
 from salonside.assistant.answers.phrases import (
     Phrase,
     compose_phrase,
+    create_phrase,
     describe_names,
     emphasize_phrase,
     join_sentences,
@@ -20,7 +21,6 @@ from salonside.assistant.answers.rankings import (
     list_leaders,
     sort_entries,
 )
-from salonside.assistant.answers.phrases import create_phrase
 from salonside.assistant.query import Qualifier, Query
 from salonside.assistant.schemas import AnswerLink, AnswerRow, LinkedScreen
 from salonside.core.money import ZERO

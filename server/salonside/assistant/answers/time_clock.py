@@ -1,8 +1,6 @@
 """Hours worked, overtime, clock-ins and missed clock-outs."""
 
 from dataclasses import replace
-from decimal import Decimal
-from uuid import UUID
 
 from salonside.assistant.answers.answer import (
     Answer,
@@ -61,18 +59,17 @@ async def answer_hours(context: AnswerContext, query: Query) -> Answer:
 
 async def _answer_overtime(context: AnswerContext, query: Query) -> Answer:
     """Overtime is counted over whole weeks, so the range is widened to them."""
-    date_range, get_week_range = get_date_range(query), context.store.calendar.get_week_range
-    whole_weeks = DateRange(
-        get_week_range(date_range.start_date).start_date,
-        get_week_range(date_range.end_date).end_date,
-    )
+    date_range = get_date_range(query)
+    whole_weeks = context.store.calendar.extend_to_whole_weeks(date_range)
     minutes_by_week = await sum_minutes_by_week(context.session, context.store, whole_weeks)
     weeks = [
         (context.get_name(user_id), week, minutes)
         for (user_id, week), minutes in minutes_by_week.most_common()
         if query.employee_id in (None, user_id)
     ]
-    names = list(dict.fromkeys(n for n, _, minutes in weeks if minutes > OVERTIME_THRESHOLD_MINUTES))
+    names = list(
+        dict.fromkeys(n for n, _, minutes in weeks if minutes > OVERTIME_THRESHOLD_MINUTES)
+    )
     period = context.describe_period(whole_weeks)
     is_running = whole_weeks.end_date >= context.today
     limit = "40 hours" if whole_weeks.day_count == 7 else "40 hours in a week"
@@ -132,7 +129,9 @@ async def _answer_missed_clock_outs(context: AnswerContext, query: Query) -> Ans
             period,
         )
     else:
-        subject = compose_phrase("{} has no", describe_actor(query)) if query.employee else "I see no"
+        subject = (
+            compose_phrase("{} has no", describe_actor(query)) if query.employee else "I see no"
+        )
         phrase = compose_phrase("{} missed clock-outs to check {}.", subject, period)
     return Answer(phrase, _build_entry_rows(context, entries), _create_link(context, query))
 

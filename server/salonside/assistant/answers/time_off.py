@@ -55,7 +55,9 @@ async def answer_time_off(context: AnswerContext, query: Query) -> Answer:
 
     is_past = date_range.end_date < context.today
     first_status, *other_statuses = listed_statuses
-    sentences = [_describe_requests(context, query, requests, first_status, period, is_past=is_past)]
+    sentences = [
+        _describe_requests(context, query, requests, first_status, period, is_past=is_past)
+    ]
     for status in other_statuses:
         if statuses or any(request.status is status for request in requests):
             sentences.append(
