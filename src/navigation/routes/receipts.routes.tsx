@@ -6,7 +6,9 @@ import type { AreaRoutes } from '../areaRoutes';
 export type ReceiptsParamList = {
   ReceiptDetail: { receiptId: string };
   EditReceipt: { receiptId: string };
-  Sales: { startDate?: string; endDate?: string; employeeId?: string } | undefined;
+  Sales:
+    | { startDate?: string; endDate?: string; employeeId?: string; status?: 'voided' }
+    | undefined;
 };
 
 export const receiptsRoutes: AreaRoutes<ReceiptsParamList> = {
