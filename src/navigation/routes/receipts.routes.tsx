@@ -7,8 +7,7 @@ export type ReceiptsParamList = {
   ReceiptDetail: { receiptId: string };
   EditReceipt: { receiptId: string };
   Sales:
-    | { startDate?: string; endDate?: string; employeeId?: string; status?: 'voided' }
-    | undefined;
+    { startDate?: string; endDate?: string; employeeId?: string; status?: 'voided' } | undefined;
 };
 
 export const receiptsRoutes: AreaRoutes<ReceiptsParamList> = {
