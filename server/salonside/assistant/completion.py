@@ -2,6 +2,7 @@
 
 from salonside.assistant.query import (
     QUALIFIERS_BY_INTENT,
+    EntityType,
     Intent,
     Metric,
     Qualifier,
@@ -73,7 +74,10 @@ def _get_default_period(query: Query) -> Period | None:
     period = _DEFAULT_PERIODS.get(query.intent)
     if Qualifier.CLOCKED_IN in query.qualifiers:
         return Period.TODAY
-    if period is Period.TODAY and (Qualifier.BY_DAY in query.qualifiers or query.item):
+    # One day has too few sales to rank, or to say how a single product is doing.
+    has_item = any(entity.type is not EntityType.EMPLOYEE for entity in query.list_entities())
+    needs_more_days = has_item or query.ranking or Qualifier.BY_DAY in query.qualifiers
+    if period is Period.TODAY and needs_more_days:
         return Period.MONTH
     return period
 

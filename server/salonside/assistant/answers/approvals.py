@@ -77,6 +77,8 @@ def _describe_requesters(context: AnswerContext, approvals: list[PriceApproval])
 
 
 def _describe_statuses(approvals: list[PriceApproval]) -> Phrase:
+    if len(approvals) == 1:
+        return compose_phrase("It is {}.", approvals[0].status)
     counts = Counter(approval.status for approval in approvals)
     parts = [f"{counts[status]:,} {status}" for status in ApprovalStatus if counts[status]]
     return compose_phrase("That’s {}.", join_list(parts))

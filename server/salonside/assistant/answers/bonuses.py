@@ -21,6 +21,7 @@ from salonside.assistant.query import Query
 from salonside.assistant.schemas import AnswerLink, AnswerRow, LinkedScreen
 from salonside.bonuses.queries import get_rule_details, list_rules_in_range
 from salonside.bonuses.schemas import BonusProgressRead, BonusRuleRead, BonusRuleStatus
+from salonside.core.field_types import MAX_DATE
 from salonside.core.money import ZERO
 from salonside.core.periods import DateRange
 from salonside.core.text import fold_text, pluralize
@@ -46,7 +47,7 @@ class Standing:
 
 
 async def answer_bonuses(context: AnswerContext, query: Query) -> Answer:
-    date_range = query.date_range or DateRange(context.today, context.today)
+    date_range = query.date_range or DateRange(context.today, MAX_DATE)
     rules = await list_rules_in_range(context.session, context.store.id, date_range)
     rules = [rule for rule in rules if _matches_item_filter(context, query, rule)]
     standings = [
@@ -66,13 +67,15 @@ async def answer_bonuses(context: AnswerContext, query: Query) -> Answer:
         rows = [_build_award_row(context, award) for award in awards]
     if date_range.end_date >= context.today:
         running = [each for each in standings if each.rule.status is not BonusRuleStatus.ENDED]
+        running.sort(key=lambda each: each.rule.status is BonusRuleStatus.UPCOMING)
         running_rules = list({each.rule.id: each.rule for each in running}.values())
         sentences += [
             _describe_rule(context, query, [each for each in running if each.rule is rule])
             for rule in running_rules[:_MAX_DESCRIBED_RULES]
         ]
-        running.sort(key=lambda each: each.progress.percent, reverse=not is_ascending(query))
-        rows = rows or [_build_progress_row(query, each) for each in running]
+        active = [each for each in running if each.rule.status is BonusRuleStatus.ACTIVE]
+        active.sort(key=lambda each: each.progress.percent, reverse=not is_ascending(query))
+        rows = rows or [_build_progress_row(query, each) for each in active]
     return Answer(
         join_sentences(*sentences), rows, _LINK, row_limit=get_row_limit(query, _ROW_LIMIT)
     )

@@ -35,14 +35,14 @@ _UNSUPPORTED_QUALIFIERS = {
     Qualifier.OVERTIME: "overtime",
     Qualifier.MISSED_CLOCK_OUT: "missed clock-outs",
     Qualifier.CLOCKED_IN: "clock-in times",
-    Qualifier.BY_DAY: "day by day",
+    Qualifier.BY_DAY: "daily figures",
 }
 
 
 async def answer_comparison(context: AnswerContext, query: Query) -> Answer:
     for qualifier in query.qualifiers:
         if topic := _UNSUPPORTED_QUALIFIERS.get(qualifier):
-            raise UnsupportedQueryError(f"I can’t compare {topic}. Ask about one at a time.")
+            raise UnsupportedQueryError(f"Ask about {topic} for one period or person at a time.")
     comparison = query.comparison
     if comparison and comparison.baseline_range and not query.ranking:
         return await _compare_ranges(context, query, comparison.baseline_range)

@@ -7,6 +7,7 @@ from salonside.assistant.answers.approvals import answer_approvals
 from salonside.assistant.answers.bonuses import answer_bonuses
 from salonside.assistant.answers.comparisons import answer_comparison
 from salonside.assistant.answers.corrections import answer_discounts, answer_voids
+from salonside.assistant.answers.hours import answer_hours
 from salonside.assistant.answers.pay import answer_pay
 from salonside.assistant.answers.payments import answer_payments
 from salonside.assistant.answers.products import answer_categories, answer_top_products
@@ -16,7 +17,6 @@ from salonside.assistant.answers.sales import answer_sales
 from salonside.assistant.answers.schedule import answer_schedule
 from salonside.assistant.answers.staff import answer_staff_ranking, answer_staff_total
 from salonside.assistant.answers.stock import answer_stock
-from salonside.assistant.answers.time_clock import answer_hours
 from salonside.assistant.answers.time_off import answer_time_off
 from salonside.assistant.parser.intents import METRICS_BY_INTENT
 from salonside.assistant.query import Intent, Metric, Query

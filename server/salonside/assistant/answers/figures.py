@@ -96,7 +96,7 @@ def get_receipt_figure(query: Query, totals: ReceiptTotals) -> Decimal:
 
 def reject_tax_breakdown(query: Query) -> None:
     if Qualifier.TAX in query.qualifiers:
-        raise UnsupportedQueryError("Tax is recorded per receipt, so I can’t split it that way.")
+        raise UnsupportedQueryError("I have tax in total or by day, but not split that way.")
 
 
 async def load_total(context: AnswerContext, query: Query) -> Decimal:
@@ -129,7 +129,8 @@ async def load_totals_by_employee(context: AnswerContext, query: Query) -> dict[
     if metric in LINE_METRICS:
         return await _load_line_totals_by_employee(context, query)
 
-    reject_item_filter(query, f"each person’s {METRIC_WORDING[metric].noun}")
+    noun = METRIC_WORDING[metric].noun
+    reject_item_filter(query, "each person’s receipts" if metric is Metric.RECEIPT_COUNT else noun)
     if metric is Metric.VOIDS:
         receipts = await list_voided_receipts(
             context.session, scope.store_id, scope.date_range, scope.employee_id

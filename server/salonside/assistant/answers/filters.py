@@ -64,4 +64,4 @@ def list_payment_methods(query: Query) -> list[PaymentMethod]:
 
 def reject_item_filter(query: Query, topic: str) -> None:
     if get_item_label(query):
-        raise UnsupportedQueryError(f"I can’t split {topic} by product, service or category.")
+        raise UnsupportedQueryError(f"I don’t have {topic} by product, service or category.")

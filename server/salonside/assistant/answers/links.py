@@ -37,6 +37,15 @@ def create_receipts_link(context: AnswerContext, query: Query) -> AnswerLink:
     )
 
 
+def create_breakdown_link(
+    context: AnswerContext, query: Query, report_type: ReportType
+) -> AnswerLink:
+    """Reports cover the whole store, so an employee's breakdown links to their receipts."""
+    if query.employee:
+        return create_receipts_link(context, query)
+    return create_report_link(context, query, report_type)
+
+
 def create_metric_link(
     context: AnswerContext, query: Query, *, is_by_employee: bool = False
 ) -> AnswerLink:

@@ -29,13 +29,18 @@ METRIC_WORDING = {
     Metric.QUANTITY: MetricWording("sales by number", highest="most", lowest="fewest"),
     Metric.RECEIPT_COUNT: MetricWording("receipts", highest="most", lowest="fewest"),
     Metric.AVERAGE_TICKET: MetricWording("average ticket", is_plural=False),
-    Metric.TIPS: MetricWording("tips"),
+    Metric.TIPS: MetricWording("tips", highest="most"),
     Metric.HOURS: MetricWording("hours", highest="most", lowest="fewest"),
     Metric.PAY: MetricWording("pay", is_plural=False),
     Metric.COMMISSION: MetricWording("commission", is_plural=False),
     Metric.PROFIT: MetricWording("profit", is_plural=False),
     Metric.VOIDS: MetricWording("voided receipts", highest="most", lowest="fewest"),
     Metric.DISCOUNTS: MetricWording("discounts"),
+}
+_STORE_WIDE_PREFIXES = {
+    Metric.AVERAGE_TICKET: "the ",
+    Metric.PAY: "total ",
+    Metric.COMMISSION: "total ",
 }
 
 
@@ -72,6 +77,7 @@ def describe_subject(context: AnswerContext, query: Query) -> Phrase:
     verb = select_tense(context, query, present, past)
     if query.employee:
         return compose_phrase("{}’s {} {}", emphasize_phrase(query.employee.name), noun, verb)
+    noun = f"{_STORE_WIDE_PREFIXES.get(get_metric(query), '')}{noun}"
     return compose_phrase("{} {}", noun[0].upper() + noun[1:], verb)
 
 

@@ -13,7 +13,7 @@ from salonside.assistant.answers.filters import (
     list_payment_methods,
     reject_item_filter,
 )
-from salonside.assistant.answers.links import create_receipts_link, create_report_link
+from salonside.assistant.answers.links import create_breakdown_link, create_report_link
 from salonside.assistant.answers.metrics import describe_actor, get_payment_method_label
 from salonside.assistant.answers.phrases import (
     Phrase,
@@ -60,8 +60,7 @@ async def answer_payments(context: AnswerContext, query: Query) -> Answer:
 
     by_method = await sum_payments_by_method(context.session, build_sales_scope(context, query))
     total = sum((totals.amount for totals in by_method.values()), ZERO)
-    link = create_report_link(context, query, ReportType.PAYMENTS)
-    link = create_receipts_link(context, query) if query.employee else link
+    link = create_breakdown_link(context, query, ReportType.PAYMENTS)
     if total == 0:
         return Answer(describe_no_sales(context, query), link=link)
 
@@ -113,7 +112,7 @@ def _describe_methods(
         )
         if payment_count
         else None,
-        compose_phrase("Tips added {}.", context.describe_money(tips)) if tips else None,
+        compose_phrase("Tips of {} came on top.", context.describe_money(tips)) if tips else None,
     )
 
 

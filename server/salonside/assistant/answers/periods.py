@@ -36,6 +36,8 @@ def describe_period(
         return create_phrase(f"{name} ({format_date_range(shown_range)})", name)
     if date_range == get_month_range(start_date):
         return create_phrase(f"in {start_date:%B %Y}")
+    if date_range == get_unit_range(calendar, Unit.YEAR, start_date):
+        return create_phrase(f"in {start_date.year}")
     has_year = _is_distant(start_date, today) or _is_distant(shown_range.end_date, today)
     return compose_phrase(
         "from {} to {}",

@@ -18,7 +18,7 @@ from salonside.assistant.answers.filters import (
     has_product_filter,
     list_matching_products,
 )
-from salonside.assistant.answers.links import create_receipts_link, create_report_link
+from salonside.assistant.answers.links import create_breakdown_link
 from salonside.assistant.answers.metrics import (
     METRIC_WORDING,
     describe_figure,
@@ -46,7 +46,6 @@ from salonside.assistant.answers.rankings import (
 )
 from salonside.assistant.answers.sales import describe_no_sales
 from salonside.assistant.query import Metric, ProductScope, Query
-from salonside.assistant.schemas import AnswerLink
 from salonside.core.money import ZERO
 from salonside.models.receipts import ReceiptLine
 from salonside.reports.sales_totals import sum_lines
@@ -67,7 +66,7 @@ async def answer_top_products(context: AnswerContext, query: Query) -> Answer:
     _require_line_metric(query)
     ranked_query = query.model_copy(update={"item": None}) if has_product_filter(query) else query
     entries = await _load_product_entries(context, ranked_query)
-    link = _create_link(context, query, ReportType.PRODUCTS)
+    link = create_breakdown_link(context, query, ReportType.PRODUCTS)
     if not any(entry.figure for entry in entries):
         return Answer(describe_no_sales(context, query), link=link)
 
@@ -94,7 +93,7 @@ async def answer_categories(context: AnswerContext, query: Query) -> Answer:
     entries = sort_entries(
         query, (RankedEntry(name, get_line_figure(query, each)) for (name,), each in totals.items())
     )
-    link = _create_link(context, query, ReportType.CATEGORIES)
+    link = create_breakdown_link(context, query, ReportType.CATEGORIES)
     whole = sum((entry.figure for entry in entries), ZERO)
     if whole <= 0:
         return Answer(describe_no_sales(context, whole_query), link=link)
@@ -188,9 +187,3 @@ def _require_line_metric(query: Query) -> None:
     if get_metric(query) not in LINE_METRICS:
         noun = METRIC_WORDING[get_metric(query)].noun
         raise UnsupportedQueryError(f"I can’t rank products or categories by {noun}.")
-
-
-def _create_link(context: AnswerContext, query: Query, report_type: ReportType) -> AnswerLink:
-    if query.employee:
-        return create_receipts_link(context, query)
-    return create_report_link(context, query, report_type)

@@ -10,10 +10,7 @@ from salonside.assistant.answers.phrases import (
 from salonside.assistant.query import Ambiguity, Refusal, RefusalReason
 
 _CANNOT_ANSWER = "I can’t answer that."
-_TOPICS = (
-    "Ask me about sales, tips, hours, pay, profit, stock, the schedule, time off, approvals"
-    " or bonuses."
-)
+_TOPICS = "sales, tips, hours, pay, profit, stock, the schedule, time off, approvals or bonuses"
 _EXPLANATIONS = {
     RefusalReason.UNKNOWN_NAME: "I don’t recognize that name among your team or products.",
     RefusalReason.UNRESOLVED_DATE: (
@@ -28,10 +25,13 @@ _MAX_CANDIDATES = 6
 
 
 def explain_refusal(refusal: Refusal) -> Answer:
-    explanation = _EXPLANATIONS.get(refusal.reason)
+    if refusal.reason is RefusalReason.UNRECOGNIZED:
+        # Greetings and "what can you do?" end up here too.
+        return Answer(compose_phrase("I can’t answer that, but you can ask me about {}.", _TOPICS))
+    explanation = _EXPLANATIONS[refusal.reason]
     if refusal.term:
         explanation = f"I couldn’t find “{refusal.term}” among your team or products."
-    return Answer(join_sentences(_CANNOT_ANSWER, explanation, _TOPICS))
+    return Answer(join_sentences(_CANNOT_ANSWER, explanation, f"Ask me about {_TOPICS}."))
 
 
 def explain_unsupported_query(error: UnsupportedQueryError) -> Answer:

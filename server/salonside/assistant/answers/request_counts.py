@@ -34,7 +34,7 @@ def answer_request_ranking(
         query, (RankedEntry(context.get_name(key), Decimal(count)) for key, count in counts.items())
     )
     superlative = "fewest" if is_ascending(query) else "most"
-    result = compose_phrase("had the {} {} {}", superlative, noun, period)
+    result = compose_phrase("made the {} {} {}", superlative, noun, period)
     phrase = describe_leaders(entries, result, _describe_count(entries[0].figure))
     rows = build_bar_rows(entries, _describe_count)
     return Answer(phrase, rows, link, row_limit=get_row_limit(query))

@@ -143,13 +143,13 @@ async def _describe_receipt_count(context: AnswerContext, query: Query) -> Phras
 
 async def _answer_by_day(context: AnswerContext, query: Query) -> Answer:
     figures = await _load_figures_by_day(context, query)
-    link = create_receipts_link(context, query) if query.employee else None
-    link = link or create_metric_link(context, query)
+    link = (create_receipts_link if query.employee else create_metric_link)(context, query)
     if not figures:
         return Answer(describe_no_sales(context, query), link=link)
     # Today is not over, so it would nearly always be the slowest day.
-    if is_ascending(query) and len(figures) > 1:
-        figures.pop(context.today, None)
+    excludes_today = is_ascending(query) and len(figures) > 1 and context.today in figures
+    if excludes_today:
+        del figures[context.today]
 
     days = sorted(figures, key=lambda day: figures[day], reverse=not is_ascending(query))
     describe = partial(describe_figure, context, get_metric(query))
@@ -157,13 +157,14 @@ async def _answer_by_day(context: AnswerContext, query: Query) -> Answer:
     phrase = compose_phrase(
         "{} {} day for {} {} {} {}: {}.",
         f"{query.employee.name}’s" if query.employee else "The",
-        "slowest full" if is_ascending(query) else "best",
+        "slowest" if is_ascending(query) else "best",
         get_metric_noun(query),
         context.describe_period(date_range),
         select_tense(context, query, "is", "was"),
         emphasize_phrase(describe_day(days[0], context.today)),
         emphasize_phrase(describe(figures[days[0]])),
     )
+    phrase = join_sentences(phrase, "Today isn’t counted yet." if excludes_today else None)
     if query.ranking is None and date_range.day_count <= _DAYS_PER_WEEK:
         days.sort()
     entries = [RankedEntry(describe_day(day, context.today).text, figures[day]) for day in days]

@@ -1,6 +1,5 @@
 """Any metric by employee: a ranking, one person's rank, or a total with its breakdown."""
 
-from dataclasses import replace
 from functools import partial
 
 from salonside.assistant.answers.answer import Answer, AnswerContext, get_date_range
@@ -36,7 +35,7 @@ from salonside.assistant.query import Metric, Query
 from salonside.core.money import ZERO
 
 # Most salons' whole team fits.
-STAFF_ROW_LIMIT = 8
+STAFF_ROW_LIMIT = 10
 
 
 async def answer_staff_ranking(context: AnswerContext, query: Query) -> Answer:
@@ -82,9 +81,9 @@ async def answer_staff_total(context: AnswerContext, query: Query) -> Answer:
         context.describe_period(get_date_range(query)),
     )
     if len(entries) == 1 and not query.employee:
-        phrase = join_sentences(phrase, compose_phrase("It’s all {}’s.", entries[0].name))
-    answer = Answer(phrase, build_bar_rows(entries, describe), create_metric_link(context, query))
-    return replace(answer, row_limit=STAFF_ROW_LIMIT)
+        phrase = join_sentences(phrase, compose_phrase("All of it is {}’s.", entries[0].name))
+    rows = build_bar_rows(entries, describe)
+    return Answer(phrase, rows, create_metric_link(context, query), row_limit=STAFF_ROW_LIMIT)
 
 
 async def _load_entries(context: AnswerContext, query: Query) -> list[RankedEntry]:

@@ -2,7 +2,7 @@
 
 from decimal import Decimal
 
-from salonside.assistant.answers.answer import Answer, AnswerContext, UnsupportedQueryError
+from salonside.assistant.answers.answer import Answer, AnswerContext
 from salonside.assistant.answers.filters import has_product_filter, list_matching_products
 from salonside.assistant.answers.phrases import (
     Phrase,
@@ -36,8 +36,8 @@ _LINK = AnswerLink(screen=LinkedScreen.REPORT, report_type=ReportType.STOCK)
 async def answer_stock(context: AnswerContext, query: Query) -> Answer:
     products = [each for each in list_matching_products(context, query) if each.stock is not None]
     if not products and (query.item or query.product_scope):
-        subject = query.item.name if query.item else "a service"
-        raise UnsupportedQueryError(f"Only retail products have stock, so {subject} has none.")
+        subject = emphasize_phrase(query.item.name) if query.item else "A service"
+        return Answer(compose_phrase("{} has no stock count: only retail products do.", subject))
     if has_product_filter(query):
         return Answer(_describe_product(products[0]), link=_LINK)
 
@@ -74,7 +74,11 @@ def _describe_product(product: Product) -> Phrase:
             f"The count is {-stock} below zero, so it needs a recount." if stock < 0 else None,
         )
     return join_sentences(
-        compose_phrase("{} has {} right now.", name, emphasize_phrase(f"{stock:,} in stock")),
+        compose_phrase(
+            "You have {} of {} in stock right now.",
+            emphasize_phrase(pluralize(stock, "unit")),
+            name,
+        ),
         "That’s low." if product.is_low_stock else None,
     )
 

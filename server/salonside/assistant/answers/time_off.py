@@ -38,7 +38,7 @@ async def answer_time_off(context: AnswerContext, query: Query) -> Answer:
         # The inbox keeps an unanswered request after its date has passed.
         date_range, period = DateRange(MIN_DATE, MAX_DATE), create_phrase("right now")
     else:
-        date_range, period = DateRange(context.today, MAX_DATE), create_phrase("from today on")
+        date_range, period = DateRange(context.today, MAX_DATE), create_phrase("coming up")
 
     listed_statuses = statuses or [TimeOffStatus.APPROVED, TimeOffStatus.PENDING]
     requests = [
@@ -91,11 +91,15 @@ def _describe_requests(
         actor, article = describe_actor(query, "Nobody"), "no" if query.employee else "any"
         return compose_phrase("{} {} {} {} time off{}.", actor, verb, article, status, suffix)
 
-    count = emphasize_phrase(pluralize(len(matches), f"{status} time-off request"))
-    phrase = compose_phrase("{} {} {}{}", describe_names(names), verb, count, suffix)
+    subject = emphasize_phrase(pluralize(len(matches), f"{status} time-off request"))
+    if status is TimeOffStatus.APPROVED:
+        subject = create_phrase("approved time off")
+    phrase = compose_phrase("{} {} {}{}", describe_names(names), verb, subject, suffix)
     days = list(dict.fromkeys(request.date for request in matches))
     is_day_stated = query.date_range is not None and query.date_range.day_count == 1
-    if len(names) > 1 or len(days) > _MAX_NAMED_DAYS or is_day_stated:
+    if len(names) > 1 or is_day_stated:
         return compose_phrase("{}.", phrase)
+    if len(days) > _MAX_NAMED_DAYS:
+        return compose_phrase("{}, on {}.", phrase, emphasize_phrase(pluralize(len(days), "day")))
     described_days = join_list([describe_day(day, context.today) for day in days])
-    return compose_phrase("{}, for {}.", phrase, described_days)
+    return compose_phrase("{}: {}.", phrase, described_days)

@@ -49,6 +49,7 @@ _INTENT_RULES: tuple[tuple[Intent, str], ...] = (
     (Intent.CATEGORIES, "breakdown named_category !items/products/services"),
     (Intent.CATEGORIES, "share named_category/retail/services/products"),
     (Intent.TOP_PRODUCTS, f"{_CATALOG} {_RANKED} !named_product"),
+    (Intent.TOP_PRODUCTS, "items named_product highest/lowest"),
     (Intent.TOP_PRODUCTS, "retail/named_category highest/lowest"),
     (Intent.TOP_PRODUCTS, "items !quantity/named_product"),
     (Intent.TOP_PRODUCTS, "sales highest/lowest !named_employee/named_product"),
@@ -90,6 +91,11 @@ def find_metric(intent: Intent, concepts: Set[Concept]) -> Metric | None:
         return Metric.AVERAGE_TICKET
     if intent is Intent.TOP_STAFF and Concept.RECEIPTS in concepts:
         return Metric.RECEIPT_COUNT
+    # "Who did the most blowouts?" counts them; "who sold the most" adds up their price.
+    if intent is Intent.TOP_STAFF and Concept.NAMED_PRODUCT in concepts:
+        is_about_amount = not concepts.isdisjoint({Concept.SALES, Concept.EARNINGS})
+        if not is_about_amount:
+            return Metric.QUANTITY
     if is_ranking or intent is Intent.SALES:
         return Metric.QUANTITY if Concept.QUANTITY in concepts else Metric.SALES
     return METRICS_BY_INTENT.get(intent)
