@@ -7,12 +7,7 @@ export type ReceiptsParamList = {
   ReceiptDetail: { receiptId: string };
   EditReceipt: { receiptId: string };
   Sales:
-<<<<<<< Updated upstream
     { startDate?: string; endDate?: string; employeeId?: string; status?: 'voided' } | undefined;
-=======
-    | { startDate?: string; endDate?: string; employeeId?: string; status?: 'voided' }
-    | undefined;
->>>>>>> Stashed changes
 };
 
 export const receiptsRoutes: AreaRoutes<ReceiptsParamList> = {
