@@ -18,7 +18,7 @@ function openCatalog(page: Page) {
 test('Catalog', async ({ page, capture }) => {
   await signIn(page, getSalonAccount('dana'));
   await openCatalog(page);
-  await expect(page.getByText('Balayage')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Balayage/ })).toBeVisible();
   await capture('list');
 
   await page.getByRole('radio', { name: /^Low stock/ }).click();
@@ -31,14 +31,14 @@ test('Catalog', async ({ page, capture }) => {
   await goOffline(page);
   await capture('offline');
 
-  await page.getByText('Argan Oil').click();
+  await page.getByRole('button', { name: /^Argan Oil/ }).click();
   await capture('form-offline');
 });
 
 test('Product form', async ({ page, capture }) => {
   await signIn(page, getSalonAccount('dana'));
   await openCatalog(page);
-  await page.getByText('Argan Oil').click();
+  await page.getByRole('button', { name: /^Argan Oil/ }).click();
   await capture('form-edit');
 
   await page.getByLabel('Minimum price').fill('500');
