@@ -34,7 +34,7 @@ async function createEditedSale() {
     discount: '10.00',
     tip: '30.00',
   });
-  await store.managerApi.put(`/receipts/${receipt.id}`, {
+  const { version } = await store.managerApi.put<{ version: number }>(`/receipts/${receipt.id}`, {
     ...receipt,
     payments: [
       { method: 'card', amount: '156.88', tip: '30.00' },
@@ -42,7 +42,7 @@ async function createEditedSale() {
     ],
     reason: 'Gift card was missed',
   });
-  return { store, maya, balayage, receipt };
+  return { store, maya, balayage, receipt: { ...receipt, version } };
 }
 
 async function openReceipt(page: Page, receiptId: string) {
@@ -155,7 +155,7 @@ test('Edit receipt', async ({ page, capture }) => {
   await capture('edit-product-picker');
   await page.getByRole('radio', { name: /^Argan Oil/ }).click();
 
-  await store.managerApi.put(`/receipts/${receipt.id}`, { ...receipt, version: 2, reason: 'Undo' });
+  await store.managerApi.put(`/receipts/${receipt.id}`, { ...receipt, reason: 'Undo' });
   await expect(page.getByRole('button', { name: 'Keep mine' })).toBeVisible();
   await capture('edit-conflict');
 });

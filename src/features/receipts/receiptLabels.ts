@@ -4,7 +4,7 @@ import type { PaymentMethod, ReceiptStatus, ReceiptSummary } from './receipts.ty
 
 export const STATUS_PILLS: Record<ReceiptStatus, PillProps> = {
   open: { label: 'Open', tone: 'neutral' },
-  pendingApproval: { label: 'Needs approval', tone: 'warning' },
+  pendingApproval: { label: 'Pending', tone: 'warning' },
   completed: { label: 'Completed', tone: 'success' },
   declined: { label: 'Declined', tone: 'danger' },
   voided: { label: 'Voided', tone: 'danger' },

@@ -26,8 +26,8 @@ export function EmailReceiptSheet({ receipt, onClose }: EmailReceiptSheetProps):
 
   return (
     <FormSheet
-      title={`Email receipt #${receipt.number}`}
-      subtitle={[receipt.customerName, formatMoney(receipt.total)].filter(Boolean).join(' · ')}
+      title="Email a copy"
+      subtitle={`Receipt #${receipt.number} · ${formatMoney(receipt.total)}`}
       form={form}
       submitLabel="Send receipt"
       offlineMessage="Reconnect to send this receipt"

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
   Card,
-  EqualColumns,
   FieldError,
   IconButton,
   Inline,
@@ -37,16 +37,14 @@ export function LineFields({ form: { control }, preview }: LineFieldsProps): Rea
     <>
       <SectionHeader title="Items" />
       {fields.map(({ id, name }, index) => (
-        <Card key={id} gap="xs">
+        <Card key={id} gap="sm">
           <Inline gap="xs">
-            <Stack fill>
+            <Stack fill gap="xxs">
               <Text variant="bodyStrong">{name}</Text>
-            </Stack>
-            {index < lineSubtotals.length && (
-              <Text tabular variant="bodyStrong">
-                {formatMoney(lineSubtotals[index])}
+              <Text tabular variant="caption">
+                {index < lineSubtotals.length ? formatMoney(lineSubtotals[index]) : '—'}
               </Text>
-            )}
+            </Stack>
             <IconButton
               icon="trash-can-outline"
               variant="plain"
@@ -54,20 +52,24 @@ export function LineFields({ form: { control }, preview }: LineFieldsProps): Rea
               onPress={() => remove(index)}
             />
           </Inline>
-          <EqualColumns minColumnWidth={110}>
-            <FormIntegerField
-              control={control}
-              name={`lines.${index}.qty`}
-              label="Quantity"
-              aria-label={`Quantity of ${name}`}
-            />
-            <FormAmountField
-              control={control}
-              name={`lines.${index}.unitPrice`}
-              label="Price each"
-              aria-label={`Price each of ${name}`}
-            />
-          </EqualColumns>
+          <Inline gap="md" align="flex-start">
+            <View style={styles.qty}>
+              <FormIntegerField
+                control={control}
+                name={`lines.${index}.qty`}
+                label="Quantity"
+                aria-label={`Quantity of ${name}`}
+              />
+            </View>
+            <View style={styles.price}>
+              <FormAmountField
+                control={control}
+                name={`lines.${index}.unitPrice`}
+                label="Price each"
+                aria-label={`Price each of ${name}`}
+              />
+            </View>
+          </Inline>
         </Card>
       ))}
       {errorMessage && <FieldError message={errorMessage} />}
@@ -87,3 +89,8 @@ export function LineFields({ form: { control }, preview }: LineFieldsProps): Rea
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  qty: { flex: 2 },
+  price: { flex: 3 },
+});

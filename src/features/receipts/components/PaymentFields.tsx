@@ -81,7 +81,7 @@ export function PaymentFields({ form, preview }: PaymentFieldsProps): ReactEleme
               <Button
                 label={`Set to ${formatMoney(balancingAmount)}`}
                 icon="scale-balance"
-                variant="text"
+                variant="secondary"
                 size="small"
                 disabled={!isCurrent}
                 onPress={() => setAmount(index, balancingAmount)}

@@ -48,7 +48,7 @@ function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
         }
         title={describeHistoryEntry(entry)}
         titleColor={entry.action === 'emailFailed' ? 'danger' : undefined}
-        subtitle={[formatDateTime(entry.createdAt), detail].filter(Boolean).join(' · ')}
+        subtitle={[detail, formatDateTime(entry.createdAt)].filter(Boolean).join('\n')}
         onPress={hasChanges ? () => setIsExpanded(!isExpanded) : undefined}
         accessory={
           hasChanges && (

@@ -39,15 +39,13 @@ export function ReceiptRow({ receipt, variant }: ReceiptRowProps): ReactElement 
       />
     );
   }
-  const peopleText = [getFirstName(employee.name), receipt.customerName]
-    .filter(Boolean)
-    .join(' for ');
+  const customerLine = receipt.customerName ? `\nFor ${receipt.customerName}` : '';
   return (
     <ListRow
       {...sharedProps}
       leading={<PersonAvatar person={employee} />}
       title={`#${receipt.number} · ${itemsText}`}
-      subtitle={`${timeText} · ${peopleText}`}
+      subtitle={`${timeText} · ${getFirstName(employee.name)}${customerLine}`}
     />
   );
 }

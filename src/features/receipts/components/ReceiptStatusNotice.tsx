@@ -17,7 +17,13 @@ export function ReceiptStatusNotice({ receipt }: { receipt: Receipt }): ReactEle
     case 'open':
       return <Notice message="Still open at the register. It counts once it’s paid." />;
     case 'voided':
-      return <Notice icon="cancel" message="This sale no longer counts toward sales or pay." />;
+      return (
+        <Notice
+          icon="cancel"
+          title={receipt.voidReason ?? undefined}
+          message="This sale no longer counts toward sales or pay."
+        />
+      );
     case 'declined':
       return (
         <Notice

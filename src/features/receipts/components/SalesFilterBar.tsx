@@ -41,7 +41,7 @@ export function SalesFilterBar({ search }: { search: SalesSearch }): ReactElemen
         onChangeText={search.setSearchText}
       />
       {search.receiptNumber === undefined ? (
-        <ChipRow wrap>
+        <ChipRow>
           <Chip
             isSelected
             label={datesLabel}
@@ -65,7 +65,7 @@ export function SalesFilterBar({ search }: { search: SalesSearch }): ReactElemen
           />
         </ChipRow>
       ) : (
-        <Text variant="caption">Searching by number, across all dates and staff</Text>
+        <Text variant="caption">Searching all dates and staff</Text>
       )}
 
       {openSheet === 'dates' && (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Notice } from '../../../ui';
+import { Notice, Text } from '../../../ui';
 import { useFormatters } from '../../common';
 import { FormSheet, FormTextField, useZodForm } from '../../forms';
 import { MAX_REASON_LENGTH, voidFormSchema } from '../receiptForms.schema';
@@ -21,8 +21,8 @@ export function VoidReceiptSheet({ receipt, onClose }: VoidReceiptSheetProps): R
 
   return (
     <FormSheet
-      title={`Void receipt #${receipt.number}?`}
-      subtitle={`This ${formatMoney(receipt.total)} sale will no longer count toward sales or pay.${stockText} This can’t be undone.`}
+      title="Void this receipt?"
+      subtitle={`Receipt #${receipt.number} · ${formatMoney(receipt.total)}`}
       form={form}
       isDestructive
       submitLabel="Void receipt"
@@ -31,6 +31,7 @@ export function VoidReceiptSheet({ receipt, onClose }: VoidReceiptSheetProps): R
       onSubmit={voidReceipt.mutateAsync}
       onClose={onClose}
     >
+      <Text>{`The sale will no longer count toward sales or pay.${stockText} This can’t be undone.`}</Text>
       <Notice
         tone="warning"
         message="Voiding does not refund a card. Give any refund at the register."
