@@ -1,18 +1,27 @@
 import type { ReactElement } from 'react';
 
 import { ListRow, RowGroup } from '../../../ui';
-import { useAppNavigation } from '../../common';
+import { useAppNavigation, useFormatters } from '../../common';
+import { formatPayrollSummary } from '../../payroll/payrollStatus';
+import { usePayroll, useUnclosedPreviousPayroll } from '../../payroll/usePayroll';
 
+/** Summarizes the previous pay period until it is closed, and then the current one. */
 export function PayrollRow(): ReactElement {
   const navigation = useAppNavigation();
+  const formatters = useFormatters();
+  const currentPayroll = usePayroll().data;
+  const unclosedPayroll = useUnclosedPreviousPayroll(currentPayroll);
+  const payroll = unclosedPayroll ?? currentPayroll;
 
   return (
     <RowGroup>
       <ListRow
         icon="wallet-outline"
         title="Payroll"
-        subtitle="Pay periods and timecards"
-        onPress={() => navigation.navigate('Payroll')}
+        subtitle={payroll ? formatPayrollSummary(payroll, formatters) : 'Pay periods and timecards'}
+        onPress={() =>
+          navigation.navigate('Payroll', unclosedPayroll && { date: unclosedPayroll.endDate })
+        }
       />
     </RowGroup>
   );

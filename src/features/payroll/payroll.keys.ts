@@ -1,0 +1,5 @@
+import { queryRoots } from '../../core/queries';
+
+export const payrollKeys = {
+  period: (date?: string) => [...queryRoots.payroll, { date }] as const,
+};

@@ -1,0 +1,6 @@
+import { queryRoots } from '../../core/queries';
+import type { TimecardSelection } from './timecards.service';
+
+export const timecardKeys = {
+  list: (selection: TimecardSelection) => [...queryRoots.timecards, selection] as const,
+};

@@ -1,0 +1,71 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { createId } from '../../core/api';
+import { ROOTS_BY_EVENT } from '../../core/realtime';
+import { useWriteMutation, type WriteMutation } from '../common';
+import { timecardKeys } from './timecards.keys';
+import {
+  addTimecard,
+  correctTimecard,
+  listTimecards,
+  reviewTimecard,
+  type ReviewAction,
+  type Timecard,
+  type TimecardCreate,
+  type TimecardList,
+  type TimecardReview,
+  type TimecardSelection,
+  type TimecardUpdate,
+} from './timecards.service';
+
+/** An open entry grows each minute, and no server event reports that. */
+const OPEN_ENTRY_REFETCH_INTERVAL_MS = 60_000;
+
+const WRITE_OPTIONS = {
+  invalidates: ROOTS_BY_EVENT['timeclock.updated'],
+  errorDisplay: 'inline',
+} as const;
+
+export const TIMECARD_ERROR_MESSAGES = {
+  timecard_overlap: 'These times overlap another timecard of this person.',
+  timecard_open: 'This timecard has no clock-out. Correct it instead.',
+  timecard_deleted: 'This timecard has been deleted.',
+};
+
+export function useTimecards(selection: TimecardSelection): UseQueryResult<TimecardList> {
+  return useQuery({
+    queryKey: timecardKeys.list(selection),
+    queryFn: () => listTimecards(selection),
+    refetchInterval: ({ state: { data } }) =>
+      data?.items.some(item => item.clockOut === null) ? OPEN_ENTRY_REFETCH_INTERVAL_MS : false,
+  });
+}
+
+export function useAddTimecard(): WriteMutation<Timecard, Omit<TimecardCreate, 'id'>> {
+  const [id] = useState(createId);
+  return useWriteMutation({
+    ...WRITE_OPTIONS,
+    mutationFn: values => addTimecard({ ...values, id }),
+    successMessage: 'Timecard added',
+  });
+}
+
+export function useCorrectTimecard(timecardId: string): WriteMutation<Timecard, TimecardUpdate> {
+  return useWriteMutation({
+    ...WRITE_OPTIONS,
+    mutationFn: values => correctTimecard(timecardId, values),
+    successMessage: 'Timecard corrected',
+  });
+}
+
+export function useReviewTimecard(
+  timecardId: string,
+  action: ReviewAction,
+): WriteMutation<Timecard, TimecardReview> {
+  return useWriteMutation({
+    ...WRITE_OPTIONS,
+    mutationFn: values => reviewTimecard(timecardId, action, values),
+    successMessage: action === 'confirm' ? 'Timecard confirmed' : 'Timecard deleted',
+  });
+}
