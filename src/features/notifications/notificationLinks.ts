@@ -28,10 +28,8 @@ function buildManagerRecordLink(path: string, { resourceId, role }: LinkContext)
 
 const buildBonusLink: LinkBuilder = () => buildLink('bonuses');
 const buildScheduleLink: LinkBuilder = ({ date }) => buildLink('schedule', { date });
-const buildTimecardLink: LinkBuilder = ({ resourceId, date, role }) =>
-  role === 'manager'
-    ? buildLink('timecards', { userId: resourceId, date })
-    : buildLink('pay-breakdown', { period: 'today', date });
+const buildTimecardLink: LinkBuilder = ({ resourceId, date }) =>
+  buildLink('timecards', { userId: resourceId, date });
 const buildTimeOffLink: LinkBuilder = ({ resourceId, date, role }) =>
   role === 'manager'
     ? buildLink('schedule', { section: 'timeOff', requestId: resourceId, date })

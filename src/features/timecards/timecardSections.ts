@@ -46,6 +46,6 @@ export function buildListItems(
     ...buildSection('To check in other periods', list.flaggedOutsidePeriod),
     ...(isGroupedByDay
       ? buildDaySections(unflagged, formatters)
-      : buildSection('This pay period', unflagged)),
+      : buildSection('By day', unflagged)),
   ];
 }

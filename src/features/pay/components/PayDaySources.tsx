@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { formatDuration, formatTime, isZero } from '../../../core/format';
-import { useSession } from '../../../stores/session.store';
 import { ListRow, Pill, RowGroup, SectionHeader } from '../../../ui';
 import { useAppNavigation, useFormatters } from '../../common';
 import { formatReceiptItems } from '../../receipts/receiptLabels';
@@ -26,7 +25,6 @@ function getPunchNote({ end, isCorrected, isOvernight }: Punch): string {
 function Punches({ day, userId }: PayDaySourcesProps): ReactElement {
   const navigation = useAppNavigation();
   const formatters = useFormatters();
-  const isManager = useSession().user.role === 'manager';
 
   return (
     <>
@@ -44,12 +42,8 @@ function Punches({ day, userId }: PayDaySourcesProps): ReactElement {
             subtitle={getPunchNote(punch)}
             value={formatDuration(punch.minutes)}
             trailing={punch.isFlagged && <Pill tone="warning" label="Needs review" />}
-            hasChevron={isManager}
-            onPress={
-              isManager
-                ? () => navigation.navigate('Timecards', { userId, date: day.date })
-                : undefined
-            }
+            hasChevron
+            onPress={() => navigation.navigate('Timecards', { userId, date: day.date })}
           />
         ))}
       </RowGroup>

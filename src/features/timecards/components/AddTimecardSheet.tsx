@@ -43,7 +43,12 @@ export function AddTimecardSheet({
       onSuccess={onSaved}
       onClose={onClose}
     >
-      <FormSelectField control={form.control} name="userId" label="Person" options={personOptions} />
+      <FormSelectField
+        control={form.control}
+        name="userId"
+        label="Person"
+        options={personOptions}
+      />
       <TimecardFields control={form.control} />
     </FormSheet>
   );

@@ -41,7 +41,11 @@ export function TimecardActions({ timecard, onSaved }: TimecardActionsProps): Re
             onPress={() => setOpenSheet('confirm')}
           />
         )}
-        <WriteButton label="Correct" offlineMessage={null} onPress={() => setOpenSheet('correct')} />
+        <WriteButton
+          label="Correct"
+          offlineMessage={null}
+          onPress={() => setOpenSheet('correct')}
+        />
       </EqualColumns>
       <OfflineHint message="Reconnect to change this timecard" />
       {openSheet === 'correct' && <CorrectTimecardSheet {...sheetProps} />}

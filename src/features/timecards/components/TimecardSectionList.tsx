@@ -2,14 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  EmptyState,
-  RowGroupItem,
-  SectionHeader,
-  SkeletonRows,
-  spacing,
-  Stack,
-} from '../../../ui';
+import { EmptyState, RowGroupItem, SectionHeader, SkeletonRows, spacing, Stack } from '../../../ui';
 import { QueryState, ScrollPropsContext, useFormatters, type ScreenQuery } from '../../common';
 import type { Timecard, TimecardList } from '../timecards.service';
 import { buildListItems, type TimecardListItem } from '../timecardSections';
