@@ -9,7 +9,7 @@ test('from an empty store, a manager reaches a first sale with only the app and 
 
   await test.step('Today leads to the first product', async () => {
     await getButton(page, /^Add your products/).click();
-    await getButton(page, 'Add your first product').click();
+    await getButton(page, 'Add a product').click();
     await fillFields(page, { Name: 'Haircut', Category: 'Hair', Price: '60' });
     await getButton(page, 'Add product').click();
     await expect(getButton(page, /^Haircut/)).toBeVisible();

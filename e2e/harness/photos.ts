@@ -1,4 +1,5 @@
-import type { Page } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
+import { test, type Page } from '@playwright/test';
 import { getButton } from './controls';
 
 /** Returns a 900×1200 PNG of a head and shoulders. */
@@ -25,7 +26,10 @@ export async function drawPortrait(page: Page): Promise<Buffer> {
 
 /** Picks a file with the content `buffer` from the open photo sheet. */
 export async function choosePhoto(page: Page, buffer: Buffer): Promise<void> {
+  // Playwright transfers a buffer to the page as base64, which takes seconds for 10 MB.
+  const filePath = test.info().outputPath('photo.png');
+  await writeFile(filePath, buffer);
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Choose from library').click();
-  await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+  await (await fileChooser).setFiles(filePath);
 }

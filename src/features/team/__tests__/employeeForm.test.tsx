@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { teamFixtures, teamListRoutes } from '../../../../dev/fixtures/team.fixtures';
 import { fillFields, pressButton } from '../../../../dev/testing/interactions';
@@ -205,6 +206,18 @@ describe('an existing employee', () => {
     await pressButton(label);
 
     expect(openedRoutes).toEqual([expectedRoute]);
+  });
+
+  test.each([
+    ['(718) 555-0142', 'tel:7185550142'],
+    ['+44 20 7946 0958 ext. 1042', 'tel:+442079460958'],
+  ])('with the phone number %s is called at %s', async (phone, expectedUrl) => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+    renderForm(maya.id, { 'GET /employees': { items: [{ ...maya, phone }] } });
+
+    await pressButton('Tap to call');
+
+    expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
   });
 
   test('keeps the typed name after a network failure', async () => {

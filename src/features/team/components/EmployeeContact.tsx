@@ -6,9 +6,9 @@ import { showToast } from '../../common';
 import type { Employee } from '../team.service';
 
 function callPhoneNumber(phone: string): void {
-  Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
-    showToast('error', 'This device can’t make calls'),
-  );
+  // `phone` is free text, and the digits of an extension must not be dialed.
+  const digits = phone.replace(/(\d)[^a-z\d]*[a-z].*/i, '$1').replace(/[^\d+]/g, '');
+  Linking.openURL(`tel:${digits}`).catch(() => showToast('error', 'This device can’t make calls'));
 }
 
 /** Read-only: each person maintains their own contact details. */
