@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  createAccountClient,
   expect,
   getSystemNotification,
   openInbox,
@@ -26,6 +27,35 @@ test('a message arrives as a system notification that opens its full text', asyn
   await getSystemNotification(page, 'Inventory count').click();
 
   await expect(page.getByText(text, { exact: true })).toBeInViewport({ ratio: 1 });
+});
+
+test("a sale's system notification opens its receipt", async ({ page, store }) => {
+  const maya = await store.createEmployee();
+  const product = await store.createProduct();
+  await setNotificationPermission(page, 'granted');
+  await signInWithSocket(page, store.manager);
+
+  await store.createReceipt(maya, [{ product }]);
+  await getSystemNotification(page, 'New sale by Maya Chen').click();
+
+  await expect(page.getByRole('heading', { name: 'Receipt #1' })).toBeVisible();
+});
+
+test('a time-off request in the inbox opens it on the Schedule tab', async ({ page, store }) => {
+  const employeeApi = await createAccountClient(await store.createEmployee());
+  await employeeApi.post('/time-off', {
+    id: randomUUID(),
+    type: 'fullDay',
+    date: store.getDate(7),
+    reason: 'Dentist',
+  });
+  await signIn(page, store.manager);
+  await openInbox(page);
+
+  await page.getByRole('button', { name: /Maya Chen asked for time off/ }).click();
+
+  await expect(page.getByRole('tab', { name: /^Schedule/, selected: true })).toBeVisible();
+  await expect(page.getByText('Dentist')).toBeVisible();
 });
 
 test('sales stay out of the unread count and the updates', async ({ page, store }) => {

@@ -12,6 +12,7 @@ from dev.seed.base.history import seed_history
 from dev.seed.base.staff import seed_staff
 from dev.seed.base.store import get_or_create_store
 from dev.seed.bonuses import seed_bonuses
+from dev.seed.notifications import seed_notifications
 from dev.seed.payroll import seed_payroll
 from dev.seed.receipts import seed_receipts
 from dev.seed.salon import Salon
@@ -27,7 +28,14 @@ SeedStep = Callable[[Salon], Awaitable[None]]
 
 BASE_STEPS: list[SeedStep] = [seed_staff, seed_catalog, seed_history]
 # Bonuses come before any step that closes a pay period, or their awards would be adjustments.
-AREA_STEPS: list[SeedStep] = [seed_bonuses, seed_schedule, seed_receipts, seed_approvals, seed_team]
+AREA_STEPS: list[SeedStep] = [
+    seed_bonuses,
+    seed_schedule,
+    seed_receipts,
+    seed_approvals,
+    seed_team,
+    seed_notifications,
+]
 # Payroll is last: a later step that changed a closed period would add adjustments.
 ALL_STEPS: list[SeedStep] = [*BASE_STEPS, *AREA_STEPS, seed_payroll]
 

@@ -73,7 +73,8 @@ test('extreme data on several lines, opened from a link', async ({ page, store, 
 
   await holdRequests(page, /\/decision$/);
   await page.getByRole('button', { name: 'Approve Argan Oil' }).click();
-  await capture('submitting');
+  await page.getByRole('button', { name: 'Decline Argan Oil' }).scrollIntoViewIfNeeded();
+  await capture('submitting', { includeTall: true });
 });
 
 test('loading', async ({ page, store, capture }) => {

@@ -11,7 +11,9 @@ from salonside.core.clock import get_current_time
 from salonside.core.database import lock_store
 from salonside.core.errors import AlreadyDecidedError
 from salonside.core.events import EventType, publish_event
+from salonside.models.notifications import NotificationType
 from salonside.models.receipts import ApprovalStatus, PriceApproval, ReceiptAction, ReceiptStatus
+from salonside.notifications.service import resolve_manager_notifications
 from salonside.receipts.effects import apply_completed_sale, publish_receipt_event
 from salonside.receipts.history import add_history_entry
 from salonside.receipts.records import get_record
@@ -45,6 +47,10 @@ async def decide_approval(
             receipt.status = ReceiptStatus.COMPLETED
             await apply_completed_sale(session, store, record)
 
+    decided_ids = [decided.id for decided in pending_approvals if decided.decided_by]
+    await resolve_manager_notifications(
+        session, store.id, NotificationType.APPROVAL_REQUESTED, decided_ids
+    )
     add_history_entry(
         session,
         receipt,

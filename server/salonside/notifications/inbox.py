@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, true
+from sqlalchemy import ColumnElement, and_, or_, true
 from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -100,7 +100,12 @@ async def mark_as_read(
         _match_category(category),
     )
     if notification_id:
-        statement = statement.where(col(Notification.id) == notification_id)
+        # A phone knows a shift reminder by its shift's id, which its locally scheduled copy shares.
+        is_shift_reminder = and_(
+            col(Notification.type) == NotificationType.SHIFT_REMINDER,
+            col(Notification.resource_id) == notification_id,
+        )
+        statement = statement.where(or_(col(Notification.id) == notification_id, is_shift_reminder))
     await session.exec(statement.values(read_at=get_current_time()))
     publish_event(
         session,

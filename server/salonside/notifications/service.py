@@ -5,9 +5,10 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from salonside.core.clock import get_current_time
 from salonside.core.events import Audience, EventType, publish_event
 from salonside.core.row_security import run_as_owner
 from salonside.models.notifications import Notification, NotificationPreference, NotificationType
@@ -82,3 +83,22 @@ async def notify_managers(
         await create_notifications(
             session, [(user_id, content) for content in contents for user_id in manager_ids]
         )
+
+
+async def resolve_manager_notifications(
+    session: AsyncSession,
+    store_id: UUID,
+    notification_type: NotificationType,
+    resource_ids: Sequence[UUID],
+) -> None:
+    """Mark each manager's notifications of `resource_ids` as read: they need no answer any more."""
+    select_manager_ids = select(User.id).where(User.store_id == store_id, User.role == Role.MANAGER)
+    statement = update(Notification).where(
+        col(Notification.user_id).in_(select_manager_ids),
+        col(Notification.type) == notification_type,
+        col(Notification.resource_id).in_(resource_ids),
+        col(Notification.read_at).is_(None),
+    )
+    async with run_as_owner(session):
+        await session.exec(statement.values(read_at=get_current_time()))
+    publish_event(session, EventType.NOTIFICATION_READ, store_id)

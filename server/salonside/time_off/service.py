@@ -22,7 +22,12 @@ from salonside.core.row_security import run_as_owner
 from salonside.core.store_profile import StoreProfile
 from salonside.models.notifications import NotificationType
 from salonside.models.schedule import TimeOffRequest, TimeOffStatus, TimeOffType
-from salonside.notifications.service import NotificationContent, notify_managers, notify_users
+from salonside.notifications.service import (
+    NotificationContent,
+    notify_managers,
+    notify_users,
+    resolve_manager_notifications,
+)
 from salonside.schedule.queries import (
     ACTIVE_TIME_OFF_STATUSES,
     list_time_off,
@@ -93,6 +98,9 @@ async def cancel_request(
         raise TimeOffNotPendingError(request)
 
     request.status = TimeOffStatus.CANCELLED
+    await resolve_manager_notifications(
+        session, store.id, NotificationType.TIME_OFF_REQUESTED, [request.id]
+    )
     _publish_request_event(session, EventType.TIME_OFF_CANCELLED, request)
     return request
 
@@ -121,6 +129,9 @@ async def decide_request(
         store, request, NotificationType.TIME_OFF_ANSWERED, f"Time off {values.decision}"
     )
     await notify_users(session, [request.user_id], content)
+    await resolve_manager_notifications(
+        session, store.id, NotificationType.TIME_OFF_REQUESTED, [request.id]
+    )
     _publish_request_event(session, EventType.TIME_OFF_ANSWERED, request)
     return request
 

@@ -25,6 +25,17 @@ async def test_managers_are_notified_of_an_approval(manager, approval):
     assert notification["resourceId"] == approval["id"]
 
 
+async def test_decision_marks_only_its_own_notification_as_read(manager, two_approval_receipt):
+    decided_approval = two_approval_receipt["approvals"][0]
+
+    await post_decision(manager, decided_approval, "approved")
+
+    notifications = await list_notifications(manager, "approvalRequested")
+    assert [item["resourceId"] for item in notifications if item["readAt"]] == [
+        decided_approval["id"]
+    ]
+
+
 async def test_approval_completes_the_receipt(manager, receipt, approval):
     await post_decision(manager, approval, "approved")
 

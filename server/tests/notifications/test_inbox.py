@@ -1,4 +1,4 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from tests.support.notifications import create_notification, list_notifications
 from tests.support.salon import read_json
@@ -66,6 +66,15 @@ async def test_read_all_affects_only_the_caller(context, manager, employee):
     await manager.client.post("/notifications/read-all")
 
     assert (await get_unread_count(manager), await get_unread_count(employee)) == (0, 1)
+
+
+async def test_shift_reminder_is_read_by_its_shift_id(context, employee):
+    shift_id = uuid4()
+    await create_notification(context, employee, "shiftReminder", resource_id=shift_id)
+
+    await employee.client.post(f"/notifications/{shift_id}/read")
+
+    assert await get_unread_count(employee) == 0
 
 
 async def test_reading_all_sales_keeps_updates_unread(context, manager):

@@ -27,6 +27,20 @@ async def test_inbox_lists_pending_requests_earliest_first(manager, employee):
     assert [item["date"] for item in await list_pending(manager)] == ["2027-01-12", "2027-01-20"]
 
 
+async def test_decision_marks_the_request_notification_as_read(manager, employee):
+    await post_decision(manager, await create_time_off(employee, "2027-01-15"))
+
+    [notification] = await list_notifications(manager, "timeOffRequested")
+    assert notification["readAt"] is not None
+
+
+async def test_cancellation_marks_the_request_notification_as_read(manager, employee):
+    await post_cancellation(employee, await create_time_off(employee, "2027-01-15"))
+
+    [notification] = await list_notifications(manager, "timeOffRequested")
+    assert notification["readAt"] is not None
+
+
 async def test_decided_filter_omits_pending_and_cancelled_requests(manager, employee):
     await create_time_off(employee, "2027-01-20")
     await post_cancellation(employee, await create_time_off(employee, "2027-01-21"))

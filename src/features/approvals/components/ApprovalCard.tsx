@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { formatTime, getDatePart } from '../../../core/format';
 import { useSession } from '../../../stores/session.store';
-import { Card, Inline, Notice, Pill, Stack, Text } from '../../../ui';
+import { Card, Inline, Notice, Pill, spacing, Stack, Text } from '../../../ui';
 import { PersonAvatar, useFormatters } from '../../common';
 import type { Approval } from '../approvals.service';
 import { useDecideApproval } from '../useApprovals';
@@ -31,7 +31,7 @@ function CardHeader({ approval }: { approval: Approval }): ReactElement {
   const time = getDatePart(createdAt) === today ? formatTime(createdAt) : formatDateTime(createdAt);
 
   return (
-    <Inline>
+    <Inline align="flex-start">
       <PersonAvatar person={employee} />
       <Inline fill wrap gap="xs" justify="space-between">
         <Stack gap="xxs" style={styles.employee}>
@@ -48,13 +48,13 @@ export function ApprovalCard({ approval: fetchedApproval }: { approval: Approval
   const decide = useDecideApproval(fetchedApproval.id);
   // Until the refetch arrives, the response keeps a decided card from offering its buttons again.
   const approval = decide.data ?? fetchedApproval;
-  const { productName, qty, status, receiptPendingCount } = approval;
+  const { productName, status, receiptPendingCount } = approval;
 
   return (
     <Card gap="sm">
       <CardHeader approval={approval} />
       <Text role="heading" variant="titleSmall" style={styles.product}>
-        {qty > 1 ? `${qty} × ${productName}` : productName}
+        {productName}
       </Text>
       <PriceComparison approval={approval} />
       {status === 'pending' && receiptPendingCount > 1 && (
@@ -73,5 +73,5 @@ export function ApprovalCard({ approval: fetchedApproval }: { approval: Approval
 
 const styles = StyleSheet.create({
   employee: { flexShrink: 1 },
-  product: { marginTop: 2 },
+  product: { marginTop: spacing.xxs },
 });

@@ -31,7 +31,7 @@ export function PriceComparison({ approval }: { approval: Approval }): ReactElem
     <Card variant="inset">
       <EqualColumns>
         <Price
-          label="Rung at"
+          label={qty > 1 ? `${qty} rung at` : 'Rung at'}
           amount={lineTotal}
           color={status === 'pending' ? 'danger' : 'text'}
         />

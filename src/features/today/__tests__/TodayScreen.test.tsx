@@ -24,6 +24,12 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test("before the first sale, shows last week's amount instead of a percentage", async () => {
+  renderToday({ receiptCount: 0, comparison: { ...todayFixture.comparison, changePct: -100 } });
+
+  expect(await screen.findByText('$500.00 last Friday at this time')).toBeOnTheScreen();
+});
+
 test("the chart's text summary lists the hours that have sales", async () => {
   renderToday();
 

@@ -7,23 +7,29 @@ import { useFormatters } from '../../common';
 import type { TodaySummary } from '../today.service';
 import { HourlySalesChart } from './HourlySalesChart';
 
-function LastWeekComparison({ date, changePct }: TodaySummary['comparison']): ReactElement {
+const CAPTION_PROPS = { variant: 'caption', color: 'textSecondaryOnDark' } as const;
+
+function LastWeekComparison({ summary }: { summary: TodaySummary }): ReactElement {
+  const { formatMoney } = useFormatters();
+  const { date, grossSales, changePct } = summary.comparison;
   const baseline = `last ${formatWeekday(date, 'long')} at this time`;
 
-  if (changePct === null || changePct === 0) {
-    return (
-      <Text variant="caption" color="textSecondaryOnDark">
-        {changePct === null ? `No sales ${baseline}` : `Level with ${baseline}`}
-      </Text>
-    );
+  if (changePct === null) {
+    return <Text {...CAPTION_PROPS}>{`No sales ${baseline}`}</Text>;
+  }
+  // Before the first sale, every morning would otherwise read as a 100% drop.
+  if (summary.receiptCount === 0) {
+    return <Text {...CAPTION_PROPS}>{`${formatMoney(grossSales)} ${baseline}`}</Text>;
+  }
+  if (changePct === 0) {
+    return <Text {...CAPTION_PROPS}>{`Level with ${baseline}`}</Text>;
   }
   const isIncrease = changePct > 0;
   const percent = `${formatInteger(Math.abs(changePct))}%`;
 
   return (
     <Text
-      variant="caption"
-      color="textSecondaryOnDark"
+      {...CAPTION_PROPS}
       accessibilityLabel={`${isIncrease ? 'Up' : 'Down'} ${percent} from ${baseline}`}
     >
       <Text variant="label" color={isIncrease ? 'successOnDark' : 'dangerOnDark'}>
@@ -44,7 +50,7 @@ export function GrossSalesCard({ summary }: { summary: TodaySummary }): ReactEle
       amount={formatMoney(summary.grossSales)}
       badge={isOnline && <Pill tone="onDark" icon="circle" label="Live" />}
     >
-      <LastWeekComparison {...summary.comparison} />
+      <LastWeekComparison summary={summary} />
       <HourlySalesChart salesByHour={summary.salesByHour} currentHour={summary.currentHour} />
     </HeroCard>
   );

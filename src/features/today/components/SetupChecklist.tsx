@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useSession } from '../../../stores/session.store';
-import { EmptyState, ListRow, RowGroup, SectionHeader, Stack, type IconName } from '../../../ui';
+import { Card, ListRow, RowGroup, SectionHeader, Text, type IconName } from '../../../ui';
 import { useAppNavigation, useOpenTab } from '../../common';
 import type { TodaySummary } from '../today.service';
 
@@ -45,13 +45,10 @@ export function SetupChecklist({ setup }: Pick<TodaySummary, 'setup'>): ReactEle
 
   return (
     <>
-      <Stack>
-        <EmptyState
-          icon="storefront-outline"
-          title={`Welcome to ${store.name}`}
-          message="Your live sales appear here once the first one is rung."
-        />
-      </Stack>
+      <Card gap="xs">
+        <Text role="heading" variant="titleSmall">{`Welcome to ${store.name}`}</Text>
+        <Text color="textSecondary">Your live sales appear here once the first one is rung.</Text>
+      </Card>
       <SectionHeader
         title="Set up your store"
         detail={`${steps.filter(step => step.isDone).length} of ${steps.length} done`}
