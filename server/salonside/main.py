@@ -6,6 +6,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from uvicorn.config import STARTUP_FAILURE
 
 from salonside.account.photos import MAX_PHOTO_BYTES
 from salonside.core.context import AppContext
@@ -63,7 +64,9 @@ def create_production_app() -> FastAPI:
     try:
         settings = load_settings()
     except SettingsError as error:
-        sys.exit(f"Salonside cannot start: {error}")
+        print(f"Salonside cannot start: {error}", file=sys.stderr)
+        # After any other exit code, uvicorn starts the worker again without end.
+        sys.exit(STARTUP_FAILURE)
     configure_logging()
     return create_app(settings, SmtpEmailSender(settings), NullPushSender())
 

@@ -113,7 +113,6 @@ async def _deliver_email(context: AppContext, alert: Alert, recipient: str) -> b
         )
         await context.email_sender.send_email(message)
     except EmailDeliveryError as error:
-        # The error's message quotes the manager's address, which must not outlive the account.
-        logger.warning("The alert for approval %s was not emailed: %s", approval_id, error.code)
+        logger.warning("The alert for approval %s was not emailed: %s", approval_id, error.message)
         return False
     return True

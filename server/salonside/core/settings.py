@@ -1,11 +1,15 @@
 """Server settings, read from environment variables."""
 
 import hashlib
+from email.errors import HeaderParseError
+from email.headerregistry import Address
+from email.utils import parseaddr
 from functools import cached_property
 from typing import Literal
 
-from pydantic import Field, SecretStr, ValidationError
+from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
 
 
 class SettingsError(Exception):
@@ -22,10 +26,10 @@ class Settings(BaseSettings):
     database_pool_size: int = Field(default=10, ge=1)
     pin_hash_rounds: int = Field(default=12, ge=4, le=16)
     run_jobs: bool = True
-    public_url: str | None = None
+    public_url: str | None = Field(default=None, pattern=r"^https?://")
 
     smtp_host: str | None = None
-    smtp_port: int = 587
+    smtp_port: int = Field(default=587, ge=1, le=65535)
     smtp_sender: str | None = None
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
@@ -34,6 +38,33 @@ class Settings(BaseSettings):
 
     assistant_base_url: str | None = None
     assistant_model: str | None = None
+
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, database_url: str) -> str:
+        try:
+            make_url(database_url)
+        except ValueError:
+            # The parser's own message can quote a part of the password.
+            raise ValueError("the port must be a number; percent-encode the password") from None
+        return database_url
+
+    @field_validator("smtp_sender")
+    @classmethod
+    def validate_smtp_sender(cls, sender: str | None) -> str | None:
+        if sender is not None:
+            try:
+                Address(addr_spec=parseaddr(sender)[1])
+            except (HeaderParseError, IndexError, ValueError):
+                raise ValueError("must be an email address") from None
+        return sender
+
+    @field_validator("smtp_username", "smtp_password", mode="before")
+    @classmethod
+    def validate_smtp_login(cls, value: object) -> object:
+        if isinstance(value, str) and not value.isascii():
+            raise ValueError("smtplib accepts only ASCII")
+        return value
 
     @cached_property
     def token_signing_key(self) -> bytes:
@@ -46,10 +77,10 @@ def load_settings() -> Settings:
     try:
         return Settings()
     except ValidationError as error:
-        problems = [
-            f"{str(detail['loc'][0]).upper()} "
-            + ("is not set" if detail["type"] == "missing" else f"is invalid: {detail['msg']}")
-            for detail in error.errors()
-        ]
+        problems = []
+        for detail in error.errors():
+            reason = detail["msg"].removeprefix("Value error, ")
+            problem = "is not set" if detail["type"] == "missing" else f"is invalid: {reason}"
+            problems.append(f"{str(detail['loc'][0]).upper()} {problem}")
         # The ValidationError quotes the environment, secrets included, so it is not chained.
         raise SettingsError("; ".join(problems)) from None

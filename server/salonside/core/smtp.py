@@ -16,6 +16,17 @@ class EmailNotConfiguredError(EmailDeliveryError):
     code = "email_not_configured"
 
 
+def _describe_error(error: OSError) -> str:
+    """Omits the text of an SMTP reply, which can quote the recipient's address into the log."""
+    if isinstance(error, smtplib.SMTPRecipientsRefused):
+        reply_code, _ = next(iter(error.recipients.values()))
+    elif isinstance(error, smtplib.SMTPResponseException):
+        reply_code = error.smtp_code
+    else:
+        return repr(error)
+    return f"{type(error).__name__} {reply_code}"
+
+
 class SmtpEmailSender:
     def __init__(self, settings: Settings) -> None:
         self._settings = settings
@@ -36,7 +47,7 @@ class SmtpEmailSender:
                     abandon_on_cancel=True,
                 )
         except OSError as error:  # Includes SMTPException and TimeoutError.
-            raise EmailDeliveryError(f"SMTP delivery failed: {error!r}") from error
+            raise EmailDeliveryError(f"SMTP delivery failed: {_describe_error(error)}") from error
 
     def _deliver_message(self, host: str, message: EmailMessage) -> None:
         settings = self._settings
