@@ -6,7 +6,8 @@ from uuid import UUID
 
 import psycopg
 from sqlalchemy import URL, Executable, Row, func, make_url
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy.exc import DBAPIError, IntegrityError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -15,6 +16,7 @@ from salonside.core.errors import ApiError
 from salonside.core.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 3
+DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -53,6 +55,12 @@ async def fetch_rows(session: AsyncSession, statement: Executable) -> Sequence[R
     await session.flush()
     connection = await session.connection()
     return (await connection.execute(statement)).all()
+
+
+def describe_outage(error: Exception) -> str:
+    """Return the first line of the driver's message. The others hold hints and the SQL."""
+    cause = error.orig if isinstance(error, DBAPIError) else error
+    return str(cause).partition("\n")[0]
 
 
 def get_constraint_name(error: IntegrityError) -> str:

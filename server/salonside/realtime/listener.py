@@ -5,7 +5,7 @@ import logging
 
 import psycopg
 
-from salonside.core.database import CONNECT_TIMEOUT_SECONDS
+from salonside.core.database import CONNECT_TIMEOUT_SECONDS, describe_outage
 from salonside.core.events import EVENT_CHANNEL, Event
 from salonside.realtime.hub import EventHub
 
@@ -21,7 +21,7 @@ async def listen_for_events(database_url: str, hub: EventHub) -> None:
         try:
             await _forward_events(database_url, hub)
         except psycopg.OperationalError as error:
-            logger.warning("The event listener lost its database connection: %s", error)
+            logger.warning("The event listener is disconnected: %s", describe_outage(error))
         except Exception:
             logger.exception("The event listener failed")
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)

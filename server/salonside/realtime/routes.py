@@ -1,14 +1,15 @@
 """`WS /events`. The client sends `{token}`, gets `{type: "ready"}`, then `{type, id?}` events."""
 
 import asyncio
+from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import BaseModel, ValidationError
-from sqlalchemy.exc import OperationalError
 
 from salonside.access.caller import Caller
 from salonside.access.login_sessions import AccountDeletedError, authenticate_token
 from salonside.core.context import AppContext
+from salonside.core.database import DATABASE_OUTAGE_ERRORS
 from salonside.core.dependencies import ContextDep
 from salonside.core.errors import UnauthorizedError
 from salonside.core.events import EventType
@@ -41,10 +42,11 @@ async def stream_events(socket: WebSocket, context: ContextDep) -> None:
         close_code = CLOSE_UNAUTHORIZED
     except* TimeoutError:
         close_code = CLOSE_TIMEOUT
-    except* OperationalError:
+    except* DATABASE_OUTAGE_ERRORS:
         close_code = CLOSE_TRY_AGAIN_LATER
     if close_code:
-        await socket.close(close_code)
+        with suppress(WebSocketDisconnect):
+            await socket.close(close_code)
 
 
 async def _serve_socket(socket: WebSocket, context: AppContext) -> None:
@@ -76,6 +78,8 @@ async def _answer_pings(socket: WebSocket) -> None:
     while True:
         await _receive_message(socket)
         await socket.send_json({"type": "pong"})
+        # Neither call above yields while messages are buffered, so a burst would hold the worker.
+        await asyncio.sleep(0)
 
 
 async def _send_events(

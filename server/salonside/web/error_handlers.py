@@ -8,7 +8,7 @@ from fastapi.responses import JSONResponse
 from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
-from salonside.core.database import get_constraint_name
+from salonside.core.database import DATABASE_OUTAGE_ERRORS, describe_outage, get_constraint_name
 from salonside.core.errors import ApiError, ConflictError, DatabaseUnavailableError, RateLimitError
 
 # The errors that routing, authentication schemes and body parsing raise.
@@ -37,8 +37,8 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(HTTPException)(_handle_http_error)
     app.exception_handler(RequestValidationError)(_handle_validation_error)
     app.exception_handler(database_errors.IntegrityError)(_handle_integrity_error)
-    app.exception_handler(database_errors.OperationalError)(_handle_database_outage)
-    app.exception_handler(database_errors.TimeoutError)(_handle_database_outage)
+    for error_type in DATABASE_OUTAGE_ERRORS:
+        app.exception_handler(error_type)(_handle_database_outage)
     app.exception_handler(Exception)(_handle_unexpected_error)
 
 
@@ -73,7 +73,7 @@ async def _handle_integrity_error(
 
 
 async def _handle_database_outage(_: Request, error: Exception) -> JSONResponse:
-    logger.warning("The database is unavailable: %s", error)
+    logger.warning("The database is unavailable: %s", describe_outage(error))
     return create_error_response(DatabaseUnavailableError("The database is unavailable"))
 
 

@@ -35,12 +35,13 @@ class RequestLogMiddleware:
         self._app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        request_id = uuid4().hex
+        if scope["type"] != "lifespan":
+            _request_id.set(request_id)
         if scope["type"] != "http":
             await self._app(scope, receive, send)
             return
 
-        request_id = uuid4().hex
-        _request_id.set(request_id)
         started_at = time.perf_counter()
         status_code = 500
 
