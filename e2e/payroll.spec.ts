@@ -67,7 +67,7 @@ test('a forgotten clock-out blocks closing until it is corrected, then the pay i
   await expect(getButton(page, 'Close pay period')).toBeDisabled();
   await expect(page.getByText('Correct or confirm 1 timecard first')).toBeVisible();
 
-  await page.getByRole('button', { name: /may have missed a clock-out/ }).click();
+  await page.getByRole('button', { name: /Missed clock-out/ }).click();
   await page.getByRole('button', { name: /Needs review/ }).click();
   await getButton(page, 'Correct').click();
   await pickValue(page, 'Clock-out', '17:00');

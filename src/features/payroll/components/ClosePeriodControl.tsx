@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { formatCount } from '../../../core/format';
-import { Notice, Text } from '../../../ui';
+import { Card, KeyValueRow, Notice, Text } from '../../../ui';
 import { useFormatters, WriteButton, WriteConfirmDialog } from '../../common';
 import type { Payroll } from '../payroll.service';
 import { useClosePayPeriod } from '../usePayroll';
@@ -29,13 +29,21 @@ export function ClosePeriodControl({ payroll }: { payroll: Payroll }): ReactElem
       )}
       {isDialogOpen && (
         <WriteConfirmDialog
-          title={`Close ${formatDateRange(startDate, endDate)}?`}
-          message={`${formatMoney(totals.estimatedPay)} for ${formatCount(rows.length, 'person', 'people')} becomes final, and each is notified. You can’t reopen it: later changes become adjustments. No money is sent.`}
+          title="Close this pay period?"
+          message="Pay becomes final and your staff are notified. Later changes become adjustments, so it can’t be reopened. No money is sent."
           confirmLabel="Close period"
           mutation={closing}
           variables={startDate}
           onClose={() => setIsDialogOpen(false)}
         >
+          <Card variant="inset">
+            <KeyValueRow
+              emphasis="strong"
+              label={formatCount(rows.length, 'person', 'people')}
+              caption={formatDateRange(startDate, endDate)}
+              value={formatMoney(totals.estimatedPay)}
+            />
+          </Card>
           {missingRateCount > 0 && (
             <Notice
               tone="warning"

@@ -25,7 +25,7 @@ export function PayrollFlags({ payroll }: { payroll: Payroll }): ReactElement | 
       icon: 'clock-alert-outline',
       iconTone: 'danger',
       title: formatFlaggedCount(flaggedTimecardCount),
-      subtitle: `${person.name} may have missed a clock-out`,
+      subtitle: `${person.name} · Missed clock-out?`,
       onPress: () => openTimecards(person.id),
     }));
   const rateFlags = rows
@@ -42,7 +42,7 @@ export function PayrollFlags({ payroll }: { payroll: Payroll }): ReactElement | 
       id: `overtime-${person.id}-${week.startDate}`,
       icon: 'timer-sand',
       title: `Over 40 hours: ${formatDuration(week.workedMinutes)}`,
-      subtitle: `${person.name} · ${formatDateRange(week.startDate, week.endDate)}`,
+      subtitle: `${person.name}\n${formatDateRange(week.startDate, week.endDate)}`,
       onPress: () => openTimecards(person.id),
     })),
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { isZero } from '../../../core/format';
 import { HeroCard, Inline, Pill, Stack, Text } from '../../../ui';
 import { useFormatters } from '../../common';
 import { PAY_DISCLAIMER } from '../../pay/payText';
@@ -9,10 +10,6 @@ import type { Payroll } from '../payroll.service';
 export function PayrollTotalCard({ payroll }: { payroll: Payroll }): ReactElement {
   const formatters = useFormatters();
   const { isFinal, totals } = payroll;
-  const lines = [
-    ...listPayParts(totals, formatters),
-    { label: 'Tips, on top', amountText: formatters.formatMoney(totals.tipTotal) },
-  ];
 
   return (
     <HeroCard
@@ -28,7 +25,7 @@ export function PayrollTotalCard({ payroll }: { payroll: Payroll }): ReactElemen
       caption={PAY_DISCLAIMER}
     >
       <Stack gap="xs">
-        {lines.map(({ label, amountText }) => (
+        {listPayParts(totals, formatters).map(({ label, amountText }) => (
           <Inline key={label} wrap gap="xs" justify="space-between">
             <Text variant="captionMedium" color="textSecondaryOnDark">
               {label}
@@ -39,6 +36,11 @@ export function PayrollTotalCard({ payroll }: { payroll: Payroll }): ReactElemen
           </Inline>
         ))}
       </Stack>
+      {!isZero(totals.tipTotal) && (
+        <Text variant="label" color="accentOnDark">
+          Plus {formatters.formatMoney(totals.tipTotal)} in tips
+        </Text>
+      )}
     </HeroCard>
   );
 }

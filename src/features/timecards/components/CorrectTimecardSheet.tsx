@@ -24,7 +24,7 @@ export function CorrectTimecardSheet({
   return (
     <FormSheet
       title="Correct timecard"
-      subtitle={`${timecard.person.name} · ${formatClockTimes(timecard.clockIn, timecard.clockOut)}`}
+      subtitle={`${timecard.person.name}\n${formatClockTimes(timecard.clockIn, timecard.clockOut)}`}
       form={form}
       submitLabel="Save correction"
       errorMessages={TIMECARD_ERROR_MESSAGES}

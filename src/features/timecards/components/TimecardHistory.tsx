@@ -21,6 +21,17 @@ export function TimecardHistory({ timecard }: { timecard: Timecard }): ReactElem
     return `${formatDate(clockIn)}, ${formatClockTimes(clockIn, clockOut)}`;
   }
 
+  const originalText = originalClockIn && formatEntry(originalClockIn, originalClockOut);
+
+  function renderPreviousTimes(correction: TimecardCorrection): ReactElement | null {
+    const { action, previousClockIn, previousClockOut } = correction;
+    if (action !== 'corrected' || !previousClockIn) {
+      return null;
+    }
+    const previousText = formatEntry(previousClockIn, previousClockOut);
+    return previousText === originalText ? null : <Text variant="caption">Was {previousText}</Text>;
+  }
+
   if (corrections.length === 0) {
     return null;
   }
@@ -28,26 +39,22 @@ export function TimecardHistory({ timecard }: { timecard: Timecard }): ReactElem
     <>
       <SectionHeader title="History" />
       <RowGroup>
-        {originalClockIn && (
+        {originalText && (
           <ListRow
             leading={<IconTile icon="cash-register" shape="circle" />}
             title="Original from the register"
-            subtitle={formatEntry(originalClockIn, originalClockOut)}
+            subtitle={originalText}
           />
         )}
-        {corrections.map(({ id, action, actor, reason, createdAt, ...previous }) => (
+        {corrections.map(correction => (
           <ListRow
-            key={id}
-            leading={<PersonAvatar person={actor} />}
-            title={`${actor.name} ${ACTION_TEXTS[action]}`}
-            subtitle={formatDateTime(createdAt)}
+            key={correction.id}
+            leading={<PersonAvatar person={correction.actor} />}
+            title={`${correction.actor.name} ${ACTION_TEXTS[correction.action]}`}
+            subtitle={formatDateTime(correction.createdAt)}
           >
-            <Text>“{reason}”</Text>
-            {action === 'corrected' && previous.previousClockIn && (
-              <Text variant="caption">
-                Was {formatEntry(previous.previousClockIn, previous.previousClockOut)}
-              </Text>
-            )}
+            <Text>“{correction.reason}”</Text>
+            {renderPreviousTimes(correction)}
           </ListRow>
         ))}
       </RowGroup>
