@@ -36,11 +36,11 @@ export function ClosePeriodControl({ payroll }: { payroll: Payroll }): ReactElem
           variables={startDate}
           onClose={() => setIsDialogOpen(false)}
         >
-          <Card variant="inset">
+          <Card variant="inset" gap="xxs">
+            <Text variant="caption">{formatDateRange(startDate, endDate)}</Text>
             <KeyValueRow
               emphasis="strong"
               label={formatCount(rows.length, 'person', 'people')}
-              caption={formatDateRange(startDate, endDate)}
               value={formatMoney(totals.estimatedPay)}
             />
           </Card>
