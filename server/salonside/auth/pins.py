@@ -1,7 +1,9 @@
 """Checking and setting PINs, and the lock that follows five wrong ones."""
 
+import asyncio
 from datetime import timedelta
 from uuid import UUID
+from weakref import WeakValueDictionary
 
 from sqlmodel import case, col, or_, update
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -21,12 +23,19 @@ from salonside.notifications.service import NotificationContent, notify_managers
 MAX_FAILED_PINS = 5
 LOCK_DURATION = timedelta(minutes=15)
 
+# An attempt counts as failed while it is being evaluated, so five concurrent correct PINs would
+# lock out a sixth. Each worker therefore evaluates one attempt per user at a time.
+_mutexes_by_user_id: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
+
 
 async def check_pin(
     session: AsyncSession, settings: Settings, store: StoreProfile, user: User, pin: str
 ) -> bool:
     """Return whether `pin` is that of `user`, or raise AccountLockedError. Commits."""
-    async with run_as_owner(session):
+    mutex = _mutexes_by_user_id.setdefault(user.id, asyncio.Lock())
+    # Releases the database connection before the wait for `mutex`.
+    await session.commit()
+    async with mutex, run_as_owner(session):
         attempt_number, checked_hash = await _reserve_attempt(session, store, user)
         is_correct = checked_hash is not None and await is_pin_correct(settings, pin, checked_hash)
         if is_correct:

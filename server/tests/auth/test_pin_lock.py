@@ -58,6 +58,12 @@ async def test_five_of_50_concurrent_wrong_pins_are_evaluated(salon, employee):
     assert Counter(response.status_code for response in responses) == {401: 5, 423: 45}
 
 
+async def test_concurrent_correct_pins_do_not_lock_the_account(salon, employee):
+    responses = await asyncio.gather(*(salon.post_login("maya") for _ in range(20)))
+
+    assert Counter(response.status_code for response in responses) == {200: 20}
+
+
 async def test_lock_notifies_the_manager_once(salon, manager, employee, database):
     await post_wrong_pins(salon, 7)
 
