@@ -9,7 +9,13 @@ from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
 from salonside.core.database import DATABASE_OUTAGE_ERRORS, describe_outage, get_constraint_name
-from salonside.core.errors import ApiError, ConflictError, DatabaseUnavailableError, RateLimitError
+from salonside.core.errors import (
+    ApiError,
+    ConflictError,
+    DatabaseUnavailableError,
+    InvalidFieldError,
+    RateLimitError,
+)
 
 # The errors that routing, authentication schemes and body parsing raise.
 HTTP_ERROR_CODES = {
@@ -47,6 +53,9 @@ async def _handle_api_error(_: Request, error: ApiError) -> JSONResponse:
 
 
 async def _handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+    # FastAPI answers 400 for a body that it cannot decode, and 422 for any other invalid one.
+    if error.status_code == 400:
+        return create_error_response(InvalidFieldError("body", error.detail))
     body = {"code": HTTP_ERROR_CODES.get(error.status_code, "bad_request"), "message": error.detail}
     return JSONResponse(body, error.status_code, error.headers)
 

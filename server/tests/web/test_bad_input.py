@@ -74,9 +74,9 @@ async def test_bad_input_never_gives_a_server_error(salon, known_values, operati
 
 
 @pytest.mark.parametrize("content", [b"{", b"\xff\xfe", b"[" * 100_000, b"1" * 5000, b""], ids=len)
-async def test_body_that_is_not_json_gets_a_client_error(salon, content):
+async def test_body_that_is_not_json_gets_422(salon, content):
     headers = {"Content-Type": "application/json"}
 
     response = await salon.anonymous.post("/auth/login", content=content, headers=headers)
 
-    assert response.json()["code"] in {"invalid_request", "bad_request"}
+    assert (response.status_code, list(response.json()["fields"])) == (422, ["body"])
