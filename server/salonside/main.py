@@ -20,6 +20,7 @@ from salonside.realtime.hub import EventHub
 from salonside.realtime.listener import listen_for_events
 from salonside.routers import ROUTERS
 from salonside.web.body_limit import MEGABYTE, BodyLimitMiddleware
+from salonside.web.cache_control import NoStoreMiddleware
 from salonside.web.error_handlers import register_error_handlers
 from salonside.web.request_log import RequestLogMiddleware, configure_logging
 
@@ -51,6 +52,7 @@ def create_app(settings: Settings, email_sender: EmailSender, push_sender: PushS
         max_bytes=MEGABYTE,
         max_bytes_by_path={"/me/photo": MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES},
     )
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     app.state.engine = create_database_engine(settings)
     app.state.event_hub = EventHub()

@@ -93,6 +93,14 @@ async def test_colleague_can_load_the_photo(manager, employee):
     assert (await employee.client.get(photo_url)).headers["content-type"] == "image/jpeg"
 
 
+async def test_photo_may_be_cached_by_the_phone(employee):
+    photo_url = read_json(await put_photo(employee, SMALL_JPEG))["photoUrl"]
+
+    response = await employee.client.get(photo_url)
+
+    assert response.headers["cache-control"] == "private, max-age=604800, immutable"
+
+
 async def test_another_store_cannot_load_the_photo(employee, other_salon):
     photo_url = read_json(await put_photo(employee, SMALL_JPEG))["photoUrl"]
 
