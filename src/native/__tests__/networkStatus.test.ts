@@ -1,5 +1,5 @@
 import { flushPromises } from './nativeModuleStubs';
-import { DeviceEventEmitter } from 'react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
 import { createNetworkStatus } from '../networkStatus';
 
 async function subscribeToStatus() {
@@ -23,6 +23,17 @@ test('reports a lost connection', async () => {
   emitState({ type: 'none', isConnected: false });
 
   expect(listener).toHaveBeenLastCalledWith(false);
+});
+
+test('reports a connection that returned while the app was suspended', async () => {
+  const listener = await subscribeToStatus();
+  const [, onAppStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+  emitState({ type: 'none', isConnected: false });
+
+  onAppStateChange('active');
+  await flushPromises();
+
+  expect(listener).toHaveBeenLastCalledWith(true);
 });
 
 test('does not report an unknown state as offline', async () => {
