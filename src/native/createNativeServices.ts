@@ -11,13 +11,13 @@ import { permissions } from './permissions';
 import { photoPicker } from './photoPicker';
 import { createPushService } from './push/pushService';
 import { createSpeechService } from './speech';
-import { createTokenStorage } from './tokenStorage';
+import { tokenStorage } from './tokenStorage';
 import { uncaughtErrors } from './uncaughtErrors';
 
 export function createNativeServices(): Services {
   return {
     apiUrl: getApiUrl(),
-    tokenStorage: createTokenStorage(keyValueStorage),
+    tokenStorage,
     keyValueStorage,
     push: createPushService(keyValueStorage),
     speech: createSpeechService(),

@@ -4,10 +4,9 @@ import { ApiError, getErrorMessage } from '../../core/errors';
 import { useServices } from '../../core/services';
 import { logIn } from './auth.service';
 import type { RememberedLogin } from './authStorage';
+import { PIN_LENGTH } from './pin.schema';
 import { startSession } from './session';
 import { useLockCountdown } from './useLockCountdown';
-
-const PIN_LENGTH = 4;
 
 interface PinSignIn {
   digitCount: number;
