@@ -1,4 +1,4 @@
-"""Published weeks up to this one, a draft of the next, and time-off requests."""
+"""Published weeks up to the next one, a draft of the week after, and time-off requests."""
 
 from dataclasses import dataclass
 from datetime import date, time, timedelta
@@ -19,7 +19,9 @@ from salonside.schedule.shifts import create_shift
 from salonside.time_off.schemas import TimeOffCreate, TimeOffDecision
 from salonside.time_off.service import create_request, decide_request
 
-PAST_WEEK_COUNT = 2
+# Next week is published too, so everyone has an upcoming shift on any day of this one.
+PUBLISHED_WEEK_OFFSETS = (-2, -1, 0, 1)
+DRAFT_WEEK_OFFSET = 2
 PUBLICATION_LEAD_TIME = timedelta(days=4)
 NOTES = {"maya": "Color bar", "priya": "Treatment room 2", "luis": "Front desk"}
 
@@ -47,20 +49,21 @@ async def seed_schedule(salon: Salon) -> None:
     users = await list_active_users(salon.session, salon.store.id)
     active_user_ids = {user.id for user in users}
 
-    for week_offset in range(-PAST_WEEK_COUNT, 1):
-        week = _get_week(salon, week_offset)
-        await _fill_empty_week(salon, week, active_user_ids)
-        published_at = salon.store.to_instant(week.start_date - PUBLICATION_LEAD_TIME, time(16))
-        with time_machine.travel(published_at):
-            await publish_week(salon.session, salon.store, week.start_date)
-
-    next_week = _get_week(salon, 1)
-    await _fill_empty_week(salon, next_week, active_user_ids)
-    await _seed_time_off(salon, next_week, active_user_ids)
+    for week_offset in (*PUBLISHED_WEEK_OFFSETS, DRAFT_WEEK_OFFSET):
+        await _fill_empty_week(salon, _get_week(salon, week_offset), active_user_ids)
+    await _seed_time_off(salon, _get_week(salon, 1), active_user_ids)
+    for week_offset in PUBLISHED_WEEK_OFFSETS:
+        await _publish_backdated(salon, _get_week(salon, week_offset))
 
 
 def _get_week(salon: Salon, week_offset: int) -> DateRange:
     return salon.store.calendar.get_week_range(salon.today + timedelta(weeks=week_offset))
+
+
+async def _publish_backdated(salon: Salon, week: DateRange) -> None:
+    usual_time = salon.store.to_instant(week.start_date - PUBLICATION_LEAD_TIME, time(16))
+    with time_machine.travel(min(usual_time, salon.now)):
+        await publish_week(salon.session, salon.store, week.start_date)
 
 
 async def _fill_empty_week(salon: Salon, week: DateRange, user_ids: set[UUID]) -> None:

@@ -3,6 +3,7 @@ import {
   abortRequests,
   expect,
   failRequests,
+  getButton,
   getSalonAccount,
   goOffline,
   holdRequests,
@@ -18,28 +19,29 @@ const FIRST_NAMES = ['Bea', 'Carlos', 'Deepa', 'Elliot', 'Fatima', 'Gwen', 'Hiro
 const LAST_NAMES = ['Okafor', 'Silva', 'Tran'];
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).first().click();
+  return getButton(page, name).first().click();
 }
 
 test('Manager week', async ({ page, capture }) => {
   await signIn(page, getSalonAccount('dana'));
   await openTab(page, 'Schedule');
-  await expect(page.getByText('Published · visible to staff')).toBeVisible();
-  await capture('manager-published');
-
   await pressButton(page, 'Next week');
-  await expect(page.getByText('Draft · not visible to staff')).toBeVisible();
-  await capture('manager-draft', { includeTall: true });
-
-  await pressButton(page, /^Maya Chen.*add shift/);
-  await capture('shift-add');
-  await pressButton(page, 'Close');
+  await expect(page.getByText(/asked for .+ off during a shift/)).toBeVisible();
+  await capture('manager-published', { includeTall: true });
 
   await pressButton(page, /overlaps time off/);
   await capture('shift-edit');
   await page.setViewportSize({ width: 320, height: 568 });
   await pressButton(page, 'Delete shift');
   await capture('shift-delete');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Next week');
+  await expect(page.getByText('Draft · not visible to staff')).toBeVisible();
+  await capture('manager-draft');
+
+  await pressButton(page, /^Maya Chen.*add shift/);
+  await capture('shift-add');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Publish');
@@ -120,6 +122,7 @@ test('Manager week states', async ({ page, store, capture }) => {
 test('Employee month', async ({ page, capture }) => {
   await signIn(page, getSalonAccount('maya'));
   await openTab(page, 'Schedule');
+  await expect(page.getByText(/^(Next:|On shift until)/)).toBeVisible();
   await expect(page.getByText(/^(Color bar|No shifts this)/)).toBeVisible();
   await capture('employee', { includeTall: true });
 
