@@ -14,9 +14,8 @@ from salonside.core.events import EventType, publish_event
 from salonside.core.periods import ONE_DAY
 from salonside.core.row_security import run_as_owner
 from salonside.core.store_profile import StoreProfile
-from salonside.models.notifications import NotificationType
 from salonside.models.schedule import Shift
-from salonside.notifications.service import NotificationContent, create_notifications
+from salonside.schedule.announcements import announce_changes, announce_update
 from salonside.schedule.queries import is_week_published
 from salonside.schedule.reminders import delete_sent_reminders
 from salonside.schedule.schemas import ShiftCreate, ShiftWrite
@@ -55,7 +54,7 @@ async def create_shift(session: AsyncSession, store: StoreProfile, values: Shift
 
     shift = await _prepare_shift(session, store, values.id, values)
     session.add(shift)
-    await _announce_changes(session, store, "Shift added", [shift])
+    await announce_changes(session, store, "Shift added", [shift])
     return shift
 
 
@@ -77,11 +76,7 @@ async def update_shift(
         return shift
 
     shift.sqlmodel_update(updated.model_dump())
-    if (shift.user_id, shift.published) == (previous.user_id, previous.published):
-        await _announce_changes(session, store, "Shift changed", [shift])
-    else:
-        await _announce_changes(session, store, "Shift removed", [previous])
-        await _announce_changes(session, store, "Shift added", [shift])
+    await announce_update(session, store, previous, shift)
     return shift
 
 
@@ -93,7 +88,7 @@ async def delete_shifts(
     statement = delete(Shift).where(col(Shift.store_id) == store.id, col(Shift.id).in_(shift_ids))
     shifts = (await session.exec(statement.returning(Shift))).scalars().all()
     await delete_sent_reminders(session, shifts)
-    await _announce_changes(session, store, "Shift removed", shifts)
+    await announce_changes(session, store, "Shift removed", shifts)
 
 
 async def remove_future_shifts(session: AsyncSession, store: StoreProfile, user_id: UUID) -> None:
@@ -144,25 +139,3 @@ async def _reject_overlap(session: AsyncSession, store: StoreProfile, shift: Shi
     )
     if existing_shift := (await session.exec(statement.order_by(col(Shift.start_at)))).first():
         raise ShiftOverlapError(store, existing_shift)
-
-
-async def _announce_changes(
-    session: AsyncSession, store: StoreProfile, title: str, shifts: Sequence[Shift]
-) -> None:
-    """Tell the managers about each shift, and its employee only if it is published."""
-    deliveries = []
-    for shift in shifts:
-        user_id = shift.user_id if shift.published else None
-        publish_event(
-            session, EventType.SHIFT_UPDATED, store.id, resource_id=shift.id, user_id=user_id
-        )
-        if user_id:
-            content = NotificationContent(
-                type=NotificationType.SHIFT_CHANGED,
-                title_template=title,
-                body=format_interval(store, shift),
-                resource_id=shift.id,
-                date=shift.date,
-            )
-            deliveries.append((user_id, content))
-    await create_notifications(session, deliveries)

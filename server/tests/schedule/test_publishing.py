@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.database import connect_as
 from tests.support.notifications import list_notifications
 from tests.support.salon import read_json
@@ -105,17 +107,51 @@ async def test_shift_added_to_a_published_week_is_visible_at_once(manager, emplo
     assert await list_shifts(employee) == [shift]
 
 
-async def test_each_change_in_a_published_week_notifies_the_employee(manager, employee):
+async def test_shift_added_to_a_published_week_is_announced(manager, employee):
     await publish_week(manager)
 
+    await create_shift(manager, employee, "2027-01-11", "09:00", "17:00")
+
+    assert await list_messages(employee, "shiftChanged") == [
+        ("Shift added", "Mon, Jan 11, 9:00 AM – 5:00 PM")
+    ]
+
+
+async def test_moved_shift_is_announced_with_its_previous_times(manager, employee):
     shift = await create_shift(manager, employee, "2027-01-11", "09:00", "17:00")
+    await publish_week(manager)
+
     await put_shift(manager, shift, date="2027-01-12", start_time="10:00")
+
+    assert await list_messages(employee, "shiftChanged") == [
+        ("Shift changed", "Tue, Jan 12, 10:00 AM – 5:00 PM (was Mon, Jan 11, 9:00 AM – 5:00 PM)")
+    ]
+
+
+@pytest.mark.parametrize(
+    ("note", "expected_body"),
+    [
+        ("Front desk", "Mon, Jan 11, 9:00 AM – 5:00 PM (note: Front desk)"),
+        ("", "Mon, Jan 11, 9:00 AM – 5:00 PM (note removed)"),
+    ],
+)
+async def test_changed_note_is_announced(manager, employee, note, expected_body):
+    shift = await create_shift(manager, employee, note="Color bar")
+    await publish_week(manager)
+
+    await put_shift(manager, shift, note=note)
+
+    assert await list_messages(employee, "shiftChanged") == [("Shift changed", expected_body)]
+
+
+async def test_deleted_published_shift_is_announced(manager, employee):
+    shift = await create_shift(manager, employee, "2027-01-11", "09:00", "17:00")
+    await publish_week(manager)
+
     await manager.client.delete(f"/shifts/{shift['id']}")
 
     assert await list_messages(employee, "shiftChanged") == [
-        ("Shift removed", "Tue, Jan 12, 10:00 AM – 5:00 PM"),
-        ("Shift changed", "Tue, Jan 12, 10:00 AM – 5:00 PM"),
-        ("Shift added", "Mon, Jan 11, 9:00 AM – 5:00 PM"),
+        ("Shift removed", "Mon, Jan 11, 9:00 AM – 5:00 PM")
     ]
 
 
