@@ -35,7 +35,7 @@ async def list_requests(
         timestamp_column=col(TimeOffRequest.start_at),
         id_column=col(TimeOffRequest.id),
     )
-    return Page(items=await describe_requests(session, store, requests), next_cursor=next_cursor)
+    return Page(items=await _describe_requests(session, store, requests), next_cursor=next_cursor)
 
 
 async def list_pending_requests(session: AsyncSession, store: StoreProfile) -> list[TimeOffRead]:
@@ -44,10 +44,16 @@ async def list_pending_requests(session: AsyncSession, store: StoreProfile) -> l
         TimeOffRequest.store_id == store.id, TimeOffRequest.status == TimeOffStatus.PENDING
     )
     requests = (await session.exec(statement.order_by(col(TimeOffRequest.start_at)))).all()
-    return await describe_requests(session, store, requests)
+    return await _describe_requests(session, store, requests)
 
 
-async def describe_requests(
+async def describe_request(
+    session: AsyncSession, store: StoreProfile, request: TimeOffRequest
+) -> TimeOffRead:
+    return (await _describe_requests(session, store, [request]))[0]
+
+
+async def _describe_requests(
     session: AsyncSession, store: StoreProfile, requests: Sequence[TimeOffRequest]
 ) -> list[TimeOffRead]:
     """Add the people's names and the conflicting shifts to `requests`."""

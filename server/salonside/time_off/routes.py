@@ -31,13 +31,13 @@ async def request_time_off(
     session: SessionDep, caller: CallerDep, body: TimeOffCreate
 ) -> TimeOffRead:
     request = await service.create_request(session, caller.store, caller.id, body)
-    return (await queries.describe_requests(session, caller.store, [request]))[0]
+    return await queries.describe_request(session, caller.store, request)
 
 
 @router.post("/time-off/{request_id}/cancel")
 async def cancel_time_off(session: SessionDep, caller: CallerDep, request_id: UUID) -> TimeOffRead:
     request = await service.cancel_request(session, caller.store, caller.id, request_id)
-    return (await queries.describe_requests(session, caller.store, [request]))[0]
+    return await queries.describe_request(session, caller.store, request)
 
 
 @router.post("/time-off/{request_id}/decision")
@@ -45,4 +45,4 @@ async def decide_time_off(
     session: SessionDep, manager: ManagerDep, request_id: UUID, body: TimeOffDecision
 ) -> TimeOffRead:
     request = await service.decide_request(session, manager.store, manager.id, request_id, body)
-    return (await queries.describe_requests(session, manager.store, [request]))[0]
+    return await queries.describe_request(session, manager.store, request)
