@@ -45,7 +45,7 @@ export interface PushService {
   requestPermission(): Promise<PushPermission>;
   /** Replaces a pending reminder with the same id. Skips a delivered id, and needs permission. */
   showNotification(message: PushMessage): Promise<void>;
-  /** Replaces a reminder with the same id. Ignores a `triggerAt` in the past. */
+  /** Replaces a pending or delivered reminder with the same id. Ignores a `triggerAt` in the past. */
   scheduleReminder(reminder: Reminder): Promise<void>;
   cancelReminder(notificationId: string): Promise<void>;
   /** Lists the ids of the reminders that have not been delivered yet. */

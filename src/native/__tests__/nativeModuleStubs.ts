@@ -74,6 +74,7 @@ export const notifeeModule = installModule('NotifeeApiModule', {
   getConstants: () => ({ ANDROID_API_LEVEL: 36 }),
   cancelAllNotifications: createAsyncStub(),
   cancelAllNotificationsWithIds: createAsyncStub(),
+  cancelDisplayedNotification: createAsyncStub(),
   cancelTriggerNotification: createAsyncStub(),
   createChannel: createAsyncStub(),
   createTriggerNotification: createAsyncStub(),

@@ -1,7 +1,8 @@
 import { notifeeModule } from './nativeModuleStubs';
-import { Platform } from 'react-native';
-import { AuthorizationStatus, TriggerType } from 'react-native-notify-kit';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { AuthorizationStatus, EventType, TriggerType } from 'react-native-notify-kit';
 import { createFakeKeyValueStorage } from '../../../dev/testing/fakes/fakeStorage';
+import { buildNotification } from '../push/notificationMapping';
 import { createPushService } from '../push/pushService';
 
 const MESSAGE = {
@@ -136,6 +137,13 @@ function expectReminderCancelled(notificationId) {
   }
 }
 
+function emitReminderTap() {
+  DeviceEventEmitter.emit('app.notifee.notification-event', {
+    type: EventType.PRESS,
+    detail: { notification: buildNotification(MESSAGE) },
+  });
+}
+
 describe('reminders', () => {
   test('schedules a reminder for its delivery time', async () => {
     await push.scheduleReminder({ ...MESSAGE, triggerAt: FUTURE_TIME });
@@ -144,6 +152,27 @@ describe('reminders', () => {
       expect.objectContaining({ id: 'n1', title: 'Shift at 9:00 AM' }),
       expect.objectContaining({ type: TriggerType.TIMESTAMP, timestamp: FUTURE_TIME }),
     );
+  });
+
+  test('removes the displayed copy of a reminder that is scheduled again', async () => {
+    await push.scheduleReminder({ ...MESSAGE, triggerAt: FUTURE_TIME });
+
+    if (Platform.OS === 'ios') {
+      expect(notifeeModule.cancelDisplayedNotification).toHaveBeenCalledWith('n1');
+    } else {
+      expect(notifeeModule.cancelAllNotificationsWithIds.mock.lastCall[0]).toEqual(['n1']);
+    }
+  });
+
+  test('reports a second tap on a reminder that was scheduled again', async () => {
+    const listener = jest.fn();
+    push.onOpen(listener);
+    emitReminderTap();
+    await push.scheduleReminder({ ...MESSAGE, triggerAt: FUTURE_TIME });
+
+    emitReminderTap();
+
+    expect(listener).toHaveBeenCalledTimes(2);
   });
 
   test('ignores a delivery time in the past', async () => {

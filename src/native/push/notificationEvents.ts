@@ -6,6 +6,8 @@ import { parseNotification } from './notificationMapping';
 interface NotificationEvents extends Pick<PushService, 'onNotification' | 'onOpen'> {
   /** Whether this process saw the notification delivered or tapped. */
   wasDelivered(notificationId: string): boolean;
+  /** Lets `notificationId` be delivered and tapped again. */
+  clearDelivery(notificationId: string): void;
 }
 
 /** Registers the background handler, which must exist before `AppRegistry.registerComponent`. */
@@ -62,5 +64,9 @@ export function createNotificationEvents(): NotificationEvents {
       return taps.subscribe(listener);
     },
     wasDelivered: id => deliveredIds.has(id) || tappedIds.has(id),
+    clearDelivery(id) {
+      deliveredIds.delete(id);
+      tappedIds.delete(id);
+    },
   };
 }

@@ -68,6 +68,10 @@ export function createPushService(storage: KeyValueStorage): PushService {
     async scheduleReminder(reminder) {
       await notifee.createChannel(ANDROID_CHANNEL);
       if (reminder.triggerAt > Date.now()) {
+        // A shift that moves after its reminder fired reuses the id. Android would update the
+        // displayed copy without a sound.
+        events.clearDelivery(reminder.data.notificationId);
+        await notifee.cancelDisplayedNotification(reminder.data.notificationId);
         await notifee.createTriggerNotification(buildNotification(reminder), {
           type: TriggerType.TIMESTAMP,
           timestamp: reminder.triggerAt,
