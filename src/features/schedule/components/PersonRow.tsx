@@ -57,7 +57,7 @@ export function PersonRow({ row, dates, onSelect }: PersonRowProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  nameLine: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xxs },
+  nameLine: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xxs },
   fullName: { flex: 1 },
   nameColumn: { paddingVertical: spacing.xs },
   firstName: { maxWidth: '100%', fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },

@@ -97,7 +97,7 @@ export function WeekGrid({
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
-  skeleton: { paddingBottom: spacing.sm },
+  skeleton: { paddingHorizontal: spacing.xxs, paddingBottom: spacing.sm },
   cardBottom: {
     minHeight: radii.lg,
     borderBottomWidth: 1,
