@@ -13,3 +13,9 @@ export async function fillFields(valuesByLabel: Record<string, string>): Promise
     await act(async () => fireEvent.changeText(field, value));
   }
 }
+
+/** Opens the date or time field whose label starts with `label`, and confirms `value`. */
+export function pickValue(label: string, value: string): void {
+  fireEvent.press(screen.getByRole('button', { name: new RegExp(`^${label}`) }));
+  fireEvent.changeText(screen.getByLabelText(`${label} picker`), value);
+}

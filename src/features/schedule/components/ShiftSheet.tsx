@@ -97,6 +97,9 @@ export function ShiftSheet({ week, selection, onClose }: ShiftSheetProps): React
           hint={isOvernight ? 'Ends the next day' : undefined}
         />
       </EqualColumns>
+      {isOvernight && startTime === endTime && (
+        <Notice tone="warning" message="From and Until are the same, so this is a 24-hour shift" />
+      )}
       <FormTextField
         control={control}
         name="note"

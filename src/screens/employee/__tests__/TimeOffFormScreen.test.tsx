@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildRequest, buildShift } from '../../../../dev/fixtures/schedule.fixtures';
+import { pickValue } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubApi';
 import { TimeOffFormScreen } from '../TimeOffFormScreen';
@@ -13,11 +14,6 @@ async function renderForm() {
   });
   await screen.findByText('You’re scheduled 10:00 AM – 6:00 PM that day');
   return rendered;
-}
-
-function pickValue(label: string, value: string) {
-  fireEvent.press(screen.getByRole('button', { name: new RegExp(`^${label}`) }));
-  fireEvent.changeText(screen.getByLabelText(`${label} picker`), value);
 }
 
 function pickHours(startTime: string, endTime: string) {

@@ -6,6 +6,7 @@ import {
   buildWeek,
   buildWeekRow,
 } from '../../../../dev/fixtures/schedule.fixtures';
+import { pickValue, pressButton } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubApi';
 import { ManagerScheduleScreen } from '../ManagerScheduleScreen';
@@ -30,12 +31,8 @@ async function renderWeek(week = buildWeek()) {
   return rendered;
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 async function saveShift() {
-  pressButton('Save shift');
+  await pressButton('Save shift');
   await waitFor(() => expect(screen.queryByText('Save shift')).toBeNull());
 }
 
@@ -55,7 +52,7 @@ test('offers no Publish for a published week', async () => {
 test('steps back into the year-end week', async () => {
   const { getRequests } = await renderWeek();
 
-  pressButton('Previous week');
+  await pressButton('Previous week');
 
   expect(await screen.findByText('Dec 28, 2026 – Jan 3, 2027')).toBeOnTheScreen();
   expect(getRequests('GET /shifts/week').at(-1)?.query).toEqual({ date: '2026-12-28' });
@@ -83,7 +80,7 @@ test('marks a shift that a request overlaps', async () => {
 test('adds the usual shift in two taps', async () => {
   const { getRequests } = await renderWeek();
 
-  pressButton(EMPTY_DAY_LABEL);
+  await pressButton(EMPTY_DAY_LABEL);
   await saveShift();
 
   expect(getRequests('POST /shifts')[0]?.body).toMatchObject({
@@ -97,7 +94,7 @@ test('adds the usual shift in two taps', async () => {
 test('keeps the note when a recent time is applied to an existing shift', async () => {
   const { getRequests } = await renderWeek();
 
-  pressButton(SHIFT_LABEL);
+  await pressButton(SHIFT_LABEL);
   fireEvent.press(screen.getByRole('radio', { name: '12:00 PM – 7:30 PM' }));
   await saveShift();
 
@@ -111,12 +108,21 @@ test('keeps the note when a recent time is applied to an existing shift', async 
 test('creates the second part of a split shift', async () => {
   const { getRequests } = await renderWeek();
 
-  pressButton(SHIFT_LABEL);
-  pressButton('Add another shift this day');
+  await pressButton(SHIFT_LABEL);
+  await pressButton('Add another shift this day');
   fireEvent.press(screen.getByRole('radio', { name: '12:00 PM – 7:30 PM' }));
   await saveShift();
 
   expect(getRequests('POST /shifts')[0]?.body).toMatchObject({ date: '2027-01-09' });
+});
+
+test('warns that equal times make a 24-hour shift', async () => {
+  await renderWeek();
+  await pressButton(EMPTY_DAY_LABEL);
+
+  pickValue('Until', '10:00');
+
+  expect(await screen.findByText(/this is a 24-hour shift/)).toBeOnTheScreen();
 });
 
 test('names the shift that a new one overlaps', async () => {
@@ -124,19 +130,19 @@ test('names the shift that a new one overlaps', async () => {
   const message = 'Overlaps the shift on Tue, Jan 5, 9:00 AM – 5:00 PM';
   stub({ 'POST /shifts': createErrorResponse(409, 'shift_overlap', { message }) });
 
-  pressButton(EMPTY_DAY_LABEL);
-  pressButton('Save shift');
+  await pressButton(EMPTY_DAY_LABEL);
+  await pressButton('Save shift');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
 test('deletes a shift only after a confirmation', async () => {
   const { getRequests } = await renderWeek();
-  pressButton(SHIFT_LABEL);
-  pressButton('Delete shift');
+  await pressButton(SHIFT_LABEL);
+  await pressButton('Delete shift');
   expect(getRequests('DELETE /shifts/:id')).toHaveLength(0);
 
-  pressButton('Yes, delete');
+  await pressButton('Yes, delete');
 
   expect(await screen.findByText('Shift deleted')).toBeOnTheScreen();
 });
@@ -145,7 +151,7 @@ test('lists only people with a shift as recipients', async () => {
   const person = { id: 'jordan', name: 'Jordan Lee', photoUrl: null };
   await renderWeek(buildWeek({ rows: [buildWeekRow(), buildWeekRow({ person, shifts: [] })] }));
 
-  pressButton('Publish');
+  await pressButton('Publish');
 
   expect(screen.getByText('1 person with shifts will be notified')).toBeOnTheScreen();
 });
@@ -155,8 +161,8 @@ test('reports what a copy skipped', async () => {
   const skipped = [{ ...buildShift(), person: buildWeekRow().person, reason: 'inactive' }];
   stub({ 'POST /shifts/copy-week': { copiedCount: 3, skipped } });
 
-  pressButton('Copy previous week');
-  pressButton('Copy shifts');
+  await pressButton('Copy previous week');
+  await pressButton('Copy shifts');
 
   expect(await screen.findByText('3 shifts copied')).toBeOnTheScreen();
   expect(screen.getByText('No longer active')).toBeOnTheScreen();
