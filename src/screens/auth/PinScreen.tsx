@@ -34,7 +34,7 @@ export function PinScreen({
             tone="danger"
             title="Account locked"
             message={`Too many wrong PINs. Try again in ${formatCount(lockMinutes, 'minute')}, or ask your manager to reset your PIN.`}
-            action={<Button label="Enter a new PIN" variant="secondary" onPress={dismissLock} />}
+            action={<Button label="My PIN was reset" variant="secondary" onPress={dismissLock} />}
           />
         </Stack>
       ) : (

@@ -123,6 +123,14 @@ test('the keypad returns when the lock ends', async () => {
   expect(screen.getByRole('button', { name: '5' })).toBeEnabled();
 });
 
+test('someone whose PIN was reset returns to the keypad before the lock ends', async () => {
+  await attemptSignIn(lockResponse);
+
+  fireEvent.press(screen.getByRole('button', { name: 'My PIN was reset' }));
+
+  expect(screen.getByRole('button', { name: '5' })).toBeEnabled();
+});
+
 test('a phone whose clock is ahead still reports the lock', async () => {
   jest.setSystemTime(new Date('2027-01-08T18:00:00-05:00'));
 
