@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useIsOnline } from '../../../stores/connectivity.store';
 import { IconButton, Inline, sizes, Stack, Text, TextField } from '../../../ui';
@@ -21,6 +22,8 @@ export function QuestionComposer({ isAnswering, onSend }: QuestionComposerProps)
     if (canSend) {
       onSend(text.trim());
       setText('');
+      // The keyboard would cover most of the answer.
+      Keyboard.dismiss();
     }
   }
 

@@ -1,8 +1,8 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { getDatePart } from '../../../core/format';
-import { spacing, Stack, Text } from '../../../ui';
+import { spacing, Stack, Text, useLayoutSize } from '../../../ui';
 import { loadNextPage, NextPageStatus, useFormatters } from '../../common';
 import type { AssistantTurn } from '../assistant.service';
 import { getSuggestions } from '../suggestedQuestions';
@@ -23,12 +23,17 @@ export function TurnList({ conversation }: { conversation: Conversation }): Reac
   const { speakingTurnId, toggleSpeech } = useReadAloud();
   const { formatRelativeDate } = useFormatters();
 
-  const unansweredQuestionId = unansweredQuestion?.id;
+  const listSize = useLayoutSize();
+  const headerSize = useLayoutSize();
+  const newestTurnSize = useLayoutSize();
+
+  // An answer that is taller than the list is shown from its first line, not from its last row.
+  const overflow = newestTurnSize.height + headerSize.height + 2 * spacing.md - listSize.height;
+  const offset = unansweredQuestion ? 0 : Math.max(overflow, 0);
+  const newestId = unansweredQuestion?.id ?? turns[0]?.id;
   useEffect(() => {
-    if (unansweredQuestionId) {
-      listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    }
-  }, [unansweredQuestionId]);
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }, [newestId, offset]);
 
   function renderTurn(turn: AssistantTurn, index: number): ReactElement {
     // An answer says "today" and "this week" as of the day when it was asked.
@@ -36,7 +41,7 @@ export function TurnList({ conversation }: { conversation: Conversation }): Reac
     const earlierTurn = turns[index + 1];
     const isFirstOfDay = !earlierTurn || getDatePart(earlierTurn.createdAt) !== date;
     return (
-      <Stack style={styles.turn}>
+      <Stack style={styles.turn} onLayout={index === 0 ? newestTurnSize.onLayout : undefined}>
         {isFirstOfDay && (
           <Text variant="overline" align="center">
             {formatRelativeDate(date, 'weekday')}
@@ -55,6 +60,7 @@ export function TurnList({ conversation }: { conversation: Conversation }): Reac
     <FlatList
       ref={listRef}
       inverted
+      onLayout={listSize.onLayout}
       data={turns}
       keyExtractor={turn => turn.id}
       renderItem={({ item, index }) => renderTurn(item, index)}
@@ -62,15 +68,17 @@ export function TurnList({ conversation }: { conversation: Conversation }): Reac
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        unansweredQuestion ? (
-          <UnansweredQuestionView question={unansweredQuestion} onRetry={retryQuestion} />
-        ) : (
-          <Suggestions
-            key={turns[0]?.id}
-            suggestions={getSuggestions(turns)}
-            onSelect={sendQuestion}
-          />
-        )
+        <View onLayout={headerSize.onLayout}>
+          {unansweredQuestion ? (
+            <UnansweredQuestionView question={unansweredQuestion} onRetry={retryQuestion} />
+          ) : (
+            <Suggestions
+              key={turns[0]?.id}
+              suggestions={getSuggestions(turns)}
+              onSelect={sendQuestion}
+            />
+          )}
+        </View>
       }
       ListFooterComponent={turnsQuery.hasNextPage ? <NextPageStatus query={turnsQuery} /> : null}
     />
