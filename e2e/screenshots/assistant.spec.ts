@@ -91,6 +91,6 @@ test('offline without saved history', async ({ page, store, capture }) => {
   await signIn(page, store.manager);
   await abortRequests(page);
   await openAssistant(page);
-  await expect(page.getByText('You’re offline')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
   await capture('offline-empty');
 });
