@@ -46,7 +46,7 @@ function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
 
-test('acceptance check 4: a link to a colleague’s receipt is denied', async ({ page, store }) => {
+test('a link to a colleague’s receipt is denied', async ({ page, store }) => {
   const { receipt } = await createShampooSale(store);
   const jordan = await store.createEmployee({ name: 'Jordan Lee' });
 
