@@ -1,65 +1,17 @@
-import { spawnSync, type ChildProcess } from 'node:child_process';
 import { startInboxServer } from '../mail/inboxServer';
 import { startSmtpSink } from '../mail/smtpSink';
 import testLogins from '../testLogins.json';
 import { startApiServer } from './apiServer';
-import { PREVIEW_CONFIG_FILE, PYTHON_EXECUTABLE } from './paths';
 import { DEV_HOST, readAvailablePort } from './ports';
-import {
-  startProcess,
-  startPythonModule,
-  stopProcess,
-  waitForSuccess,
-  waitForUrl,
-} from './processes';
+import { startPreviewServer } from './previewServer';
+import { startProcess, startPythonModule, waitForUrl } from './processes';
+import { runSupervised, superviseServer, superviseTask } from './supervisor';
 
 const databaseUrl = process.env.DATABASE_URL ?? 'postgresql:///salonside_dev';
-const children: ChildProcess[] = [];
-let isStopping = false;
-
-async function stopAll(exitCode: number): Promise<void> {
-  if (isStopping) {
-    return;
-  }
-  isStopping = true;
-  await Promise.all(children.map(stopProcess));
-  process.exit(exitCode);
-}
-
-function reportFailure(error: Error): void {
-  if (!isStopping) {
-    console.error(`\n${error.message}`);
-    void stopAll(1);
-  }
-}
-
-/** Registers a server to be stopped on exit, and stops everything if it fails. */
-function superviseServer(server: ChildProcess): ChildProcess {
-  children.push(server);
-  waitForSuccess(server).catch(reportFailure);
-  return server;
-}
-
-function checkPythonPackages(): void {
-  const { status } = spawnSync(PYTHON_EXECUTABLE, [
-    '-c',
-    'import alembic, psycopg, sqlmodel, uvicorn',
-  ]);
-  if (status !== 0) {
-    throw new Error(
-      "The server's Python packages are missing from server/.venv. Install them with:\n\n" +
-        '  python3 -m venv server/.venv && server/.venv/bin/pip install -r server/requirements-dev.lock\n',
-    );
-  }
-}
 
 async function prepareDatabase(): Promise<void> {
   console.log('Migrating and seeding the database. The first start takes about a minute.');
-  const child = startPythonModule(['dev.seed'], {
-    DATABASE_URL: databaseUrl,
-  });
-  children.push(child);
-  await waitForSuccess(child);
+  await superviseTask(startPythonModule(['dev.seed'], { DATABASE_URL: databaseUrl }));
 }
 
 function printSummary(addresses: Record<string, string>): void {
@@ -75,7 +27,6 @@ function printSummary(addresses: Record<string, string>): void {
 }
 
 async function startDevelopment(): Promise<void> {
-  checkPythonPackages();
   const apiPort = await readAvailablePort('API_PORT');
   const metroPort = await readAvailablePort('METRO_PORT');
   const previewPort = await readAvailablePort('PREVIEW_PORT');
@@ -103,13 +54,7 @@ async function startDevelopment(): Promise<void> {
       '--no-interactive',
     ]),
   );
-  const preview = superviseServer(
-    startProcess(
-      'vite',
-      [`--config=${PREVIEW_CONFIG_FILE}`, `--port=${previewPort}`, '--logLevel=warn'],
-      { API_URL: apiUrl },
-    ),
-  );
+  const preview = superviseServer(startPreviewServer(previewPort, apiUrl));
   await Promise.all([
     waitForUrl(`${apiUrl}/health`, api),
     waitForUrl(`${metroUrl}/status`, metro),
@@ -124,7 +69,4 @@ async function startDevelopment(): Promise<void> {
   });
 }
 
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-  process.on(signal, () => stopAll(0));
-}
-startDevelopment().catch(reportFailure);
+void runSupervised(startDevelopment);
