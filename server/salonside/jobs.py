@@ -8,6 +8,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from salonside.approvals.alerts import email_overdue_approvals
 from salonside.bonuses.announcements import announce_started_rules
+from salonside.core.clock import get_current_time
 from salonside.core.context import AppContext
 from salonside.core.database import DATABASE_OUTAGE_ERRORS, describe_outage
 from salonside.notifications.push import push_new_notifications
@@ -40,6 +41,13 @@ async def run_job(job: Job, context: AppContext) -> None:
 def create_scheduler(context: AppContext) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job, interval in JOB_INTERVALS.items():
-        seconds = interval.total_seconds()
-        scheduler.add_job(run_job, "interval", [job, context], name=job.__name__, seconds=seconds)
+        scheduler.add_job(
+            run_job,
+            "interval",
+            args=[job, context],
+            name=job.__name__,
+            seconds=interval.total_seconds(),
+            # Otherwise a server that restarts within a job's interval would never run it.
+            next_run_time=get_current_time(),
+        )
     return scheduler
