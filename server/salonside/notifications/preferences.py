@@ -20,15 +20,15 @@ _STAFF_TYPES = [
     NotificationType.PAY_PERIOD_CLOSED,
     NotificationType.TEAM_MESSAGE,
 ]
+MANAGER_ONLY_TYPES = [
+    NotificationType.APPROVAL_REQUESTED,
+    NotificationType.TIME_OFF_REQUESTED,
+    NotificationType.ACCOUNT_LOCKED,
+    NotificationType.SALE_COMPLETED,
+]
 TYPES_BY_ROLE = {
     Role.EMPLOYEE: [NotificationType.TIME_OFF_ANSWERED, *_STAFF_TYPES],
-    Role.MANAGER: [
-        NotificationType.APPROVAL_REQUESTED,
-        NotificationType.TIME_OFF_REQUESTED,
-        NotificationType.ACCOUNT_LOCKED,
-        NotificationType.SALE_COMPLETED,
-        *_STAFF_TYPES,
-    ],
+    Role.MANAGER: [*MANAGER_ONLY_TYPES, *_STAFF_TYPES],
 }
 
 

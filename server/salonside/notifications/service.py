@@ -5,7 +5,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlmodel import col, select, update
+from sqlmodel import and_, col, delete, or_, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from salonside.core.clock import get_current_time
@@ -13,6 +13,7 @@ from salonside.core.events import Audience, EventType, publish_event
 from salonside.core.row_security import run_as_owner
 from salonside.models.notifications import Notification, NotificationPreference, NotificationType
 from salonside.models.users import Role, User
+from salonside.notifications.preferences import MANAGER_ONLY_TYPES
 
 
 @dataclass(frozen=True)
@@ -102,3 +103,17 @@ async def resolve_manager_notifications(
     async with run_as_owner(session):
         await session.exec(statement.values(read_at=get_current_time()))
     publish_event(session, EventType.NOTIFICATION_READ, store_id)
+
+
+async def delete_manager_notifications(session: AsyncSession, user_id: UUID) -> None:
+    """Delete what `user_id` received as a manager: it describes colleagues' sales and hours."""
+    is_colleague_timecard = and_(
+        col(Notification.type) == NotificationType.TIMECARD_FLAGGED,
+        col(Notification.subject_user_id) != user_id,
+    )
+    statement = delete(Notification).where(
+        col(Notification.user_id) == user_id,
+        or_(col(Notification.type).in_(MANAGER_ONLY_TYPES), is_colleague_timecard),
+    )
+    async with run_as_owner(session):
+        await session.exec(statement)

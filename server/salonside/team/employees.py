@@ -14,6 +14,7 @@ from salonside.core.events import EventType, publish_event
 from salonside.core.settings import Settings
 from salonside.core.store_profile import StoreProfile
 from salonside.models.users import Role, User
+from salonside.notifications.service import delete_manager_notifications
 from salonside.team.assignments import assign_salary_group
 from salonside.team.deactivation import deactivate_user, require_another_manager
 from salonside.team.schemas import EmployeeCreate, EmployeeUpdate
@@ -87,6 +88,7 @@ async def _change_role(session: AsyncSession, user: User, role: Role) -> None:
     await require_another_manager(session, user)
     user.role = role
     user.alert_email = None
+    await delete_manager_notifications(session, user.id)
     await revoke_user_sessions(session, user)
 
 
