@@ -24,6 +24,8 @@ MAX_AMOUNT = Decimal("9999999.99")
 MIN_DATE = date(2000, 1, 1)
 MAX_DATE = date(2099, 12, 31)
 MAX_CLOCK_SKEW = timedelta(minutes=5)
+# The email package decodes an RFC 2047 encoded word in a header, and one can hold a line break.
+ENCODED_WORD_PREFIX = "=?"
 
 
 def _clean_text(value: object) -> object:
@@ -46,6 +48,12 @@ def _reject_whitespace(identifier: str) -> str:
     if any(character.isspace() for character in identifier):
         raise ValueError("Must not contain spaces")
     return identifier
+
+
+def _reject_encoded_word(address: str) -> str:
+    if ENCODED_WORD_PREFIX in address:
+        raise ValueError(f"Must not contain {ENCODED_WORD_PREFIX!r}")
+    return address
 
 
 def _validate_minor_units(amount: Decimal) -> Decimal:
@@ -102,7 +110,7 @@ Name = Annotated[str, Field(min_length=1, max_length=80), SINGLE_LINE, CLEAN_TEX
 Reason = Annotated[str, Field(min_length=1, max_length=200), CLEAN_TEXT]
 OptionalName = Annotated[Name | None, BLANK_AS_NONE]
 OptionalReason = Annotated[Reason | None, BLANK_AS_NONE]
-Email = Annotated[EmailStr, CLEAN_TEXT]
+Email = Annotated[EmailStr, CLEAN_TEXT, AfterValidator(_reject_encoded_word)]
 OptionalEmail = Annotated[Email | None, BLANK_AS_NONE]
 Identifier = Annotated[
     str, Field(min_length=1, max_length=40), CLEAN_TEXT, AfterValidator(normalize_identifier)

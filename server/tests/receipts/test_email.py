@@ -71,17 +71,18 @@ async def test_store_name_cannot_add_a_header(create_salon, email_sender):
 
 
 @pytest.mark.parametrize(
-    ("email", "status_code"),
-    [
-        ("zoe", 422),
-        ("zoe@example.com\r\nBcc: x@example.com", 422),
-        ("=?utf-8?q?a=0D=0Ab?=@example.com", 502),
-    ],
+    "email", ["zoe", "zoe@example.com\r\nBcc: x@example.com", "=?utf-8?q?a=0D=0Ab?=@example.com"]
 )
-async def test_invalid_address_sends_nothing(manager, receipt, email_sender, email, status_code):
+async def test_invalid_address_sends_nothing(manager, receipt, email_sender, email):
     response = await post_email(manager, receipt, email)
 
-    assert (response.status_code, email_sender.messages) == (status_code, [])
+    assert (response.status_code, email_sender.messages) == (422, [])
+
+
+async def test_international_domain_is_sent_as_punycode(manager, receipt, email_sender):
+    await post_email(manager, receipt, "zoe@münchen.example")
+
+    assert email_sender.messages[0]["To"] == "zoe@xn--mnchen-3ya.example"
 
 
 async def test_sent_copy_is_logged(manager, receipt):
