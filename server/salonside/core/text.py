@@ -2,10 +2,13 @@
 
 import unicodedata
 
+# Unicode has no decomposition for these characters.
+_BASE_CHARACTERS = str.maketrans({"’": "'", "đ": "d", "ł": "l", "ø": "o"})
+
 
 def fold_text(text: str) -> str:
     """Return a comparison key that ignores letter case, accents and extra spaces."""
-    decomposed = unicodedata.normalize("NFKD", text).casefold().replace("’", "'")
+    decomposed = unicodedata.normalize("NFKD", text).casefold().translate(_BASE_CHARACTERS)
     return " ".join("".join(c for c in decomposed if not unicodedata.combining(c)).split())
 
 

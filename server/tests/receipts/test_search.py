@@ -72,6 +72,13 @@ async def test_customer_search_ignores_case_accents_and_order(salon, manager, sh
     assert await list_numbers(manager, customer=text) == [1]
 
 
+@pytest.mark.parametrize("text", ["dang", "soren", "michal"])
+async def test_customer_search_ignores_the_stroke_of_a_letter(salon, manager, shampoo, text):
+    await salon.create_receipt(manager, shampoo, customer_name="Søren Michał Đặng")
+
+    assert await list_numbers(manager, customer=text) == [1]
+
+
 @pytest.mark.parametrize("text", ["%", "_", "\\"])
 async def test_customer_search_treats_wildcards_as_text(salon, manager, shampoo, text):
     await salon.create_receipt(manager, shampoo, customer_name="Erin Walsh")
