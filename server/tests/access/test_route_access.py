@@ -14,7 +14,7 @@ PUBLIC_ROUTES = {
 EMPLOYEE_ROUTE_PATTERN = re.compile(
     r"""
     \w+\ /(me|notifications|bonuses)(/.*)?
-    | GET\ /(store|dashboard|pay-breakdown|photos/.*|shifts|shifts/upcoming)
+    | GET\ /(store|dashboard|pay-breakdown|photos/.*|shifts|shifts/upcoming|timecards)
     | GET\ /receipts(/\{receipt_id\})?
     | (GET|POST)\ /time-off
     | POST\ /time-off/\{request_id\}/cancel
