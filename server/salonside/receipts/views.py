@@ -75,23 +75,43 @@ async def load_receipt_detail(
 
 
 async def _load_history(session: AsyncSession, receipt: Receipt) -> list[HistoryEntryRead]:
-    stored_entries = await session.exec(
+    select_entries = (
         select(ReceiptHistoryEntry)
         .where(ReceiptHistoryEntry.receipt_id == receipt.id)
         .order_by(col(ReceiptHistoryEntry.created_at).desc())
     )
-    actor_ids, entries = [], []
-    for stored_entry in stored_entries:
-        actor_ids.append(stored_entry.actor_id)
-        entries.append(HistoryEntryRead.model_validate(stored_entry.model_dump() | {"actor": None}))
-    all_values: list[HistoryValues] = [
-        values for entry in entries for values in (entry.before, entry.after)
+    entries = (await session.exec(select_entries)).all()
+    user_ids = [
+        user_id
+        for entry in entries
+        for user_id in (
+            entry.actor_id,
+            _get_employee_id(entry.before),
+            _get_employee_id(entry.after),
+        )
+    ]
+    people = await load_people(session, receipt.store_id, user_ids)
+    return [
+        HistoryEntryRead(
+            id=entry.id,
+            action=entry.action,
+            actor=people[entry.actor_id] if entry.actor_id else None,
+            reason=entry.reason,
+            before=_build_history_values(entry.before, people),
+            after=_build_history_values(entry.after, people),
+            created_at=entry.created_at,
+        )
+        for entry in entries
     ]
 
-    user_ids = [*actor_ids, *(values.employee_id for values in all_values)]
-    people = await load_people(session, receipt.store_id, user_ids)
-    for entry, actor_id in zip(entries, actor_ids, strict=True):
-        entry.actor = people[actor_id] if actor_id else None
-    for values in all_values:
-        values.employee_name = people[values.employee_id].name if values.employee_id else None
-    return entries
+
+def _get_employee_id(stored_values: Mapping[str, Any]) -> UUID | None:
+    return UUID(stored_values["employee_id"]) if "employee_id" in stored_values else None
+
+
+def _build_history_values(
+    stored_values: Mapping[str, Any], people: Mapping[UUID, PersonRead]
+) -> HistoryValues:
+    employee_id = _get_employee_id(stored_values)
+    employee_name = people[employee_id].name if employee_id else None
+    return HistoryValues.model_validate({**stored_values, "employee_name": employee_name})
