@@ -74,7 +74,9 @@ async def test_hanging_smtp_server_delays_only_the_emails(salon, smtp_server, us
     ]
     await wait_until(lambda: smtp_server.connection_count >= MAX_CONCURRENT_DELIVERIES)
 
-    await use_store()
+    # The first round can overlap with the work that precedes each email's SMTP connection.
+    for _ in range(3):
+        await use_store()
 
     assert not any(email.done() for email in emails)
     smtp_server.is_responsive.set()
