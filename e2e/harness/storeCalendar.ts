@@ -4,8 +4,6 @@ const DAY_MS = 24 * HOUR_MS;
 /** Leaves room for a whole working day before now, and keeps midnight hours away. */
 const LOCAL_HOUR = 18;
 
-export type StoreCalendar = ReturnType<typeof createStoreCalendar>;
-
 /** Selects a fixed-offset timezone in which it is now 18:00 to 18:59, and computes dates in it. */
 export function createStoreCalendar() {
   const now = new Date();

@@ -6,7 +6,6 @@ export type EmployeeUpdate = Schema<'EmployeeUpdate'>;
 export type SalaryGroup = Schema<'SalaryGroupRead'>;
 export type SalaryGroupCreate = Schema<'SalaryGroupCreate'>;
 export type SalaryGroupUpdate = Schema<'SalaryGroupUpdate'>;
-export type SalaryRate = Schema<'SalaryRateRead'>;
 export type TeamMessage = Schema<'TeamMessageRead'>;
 
 export async function listEmployees(): Promise<Employee[]> {
