@@ -28,7 +28,8 @@ export function ReceiptDetailScreen(): ReactElement {
     <StackScreen
       title={data && `Receipt #${data.number}`}
       queries={[query]}
-      footer={hasActions ? <ReceiptActions receipt={data} /> : undefined}
+      // A notification tap reuses this screen, and an open Void sheet must not follow it.
+      footer={hasActions ? <ReceiptActions key={data.id} receipt={data} /> : undefined}
     >
       <QueryState query={query} skeleton={<ReceiptSkeleton />} errorMessages={ERROR_MESSAGES}>
         {receipt => (

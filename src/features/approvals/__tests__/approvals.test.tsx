@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { approvalFixtures } from '../../../../dev/fixtures/approvals.fixtures';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse, PENDING_RESPONSE } from '../../../../dev/testing/stubApi';
 import { ApprovalDetailScreen } from '../../../screens/manager/ApprovalDetailScreen';
@@ -29,10 +30,6 @@ function renderDetail(approval, pendingItems = []) {
       'GET /approvals': { items: pendingItems, nextCursor: null },
     },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function addNote(text) {

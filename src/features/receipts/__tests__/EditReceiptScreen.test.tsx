@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { productFixtures } from '../../../../dev/fixtures/catalog.fixtures';
 import { receiptFixtures } from '../../../../dev/fixtures/receipts.fixtures';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse, type StubRoutes } from '../../../../dev/testing/stubApi';
 import { EditReceiptScreen } from '../../../screens/manager/EditReceiptScreen';
@@ -27,10 +28,6 @@ async function renderEditor(routes: StubRoutes = {}) {
 
 function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function saveWithReason() {

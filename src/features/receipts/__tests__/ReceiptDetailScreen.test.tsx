@@ -1,9 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Button } from 'react-native';
 
 import { receiptFixtures } from '../../../../dev/fixtures/receipts.fixtures';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse, type StubRoutes } from '../../../../dev/testing/stubApi';
 import { ReceiptDetailScreen } from '../../../screens/shared/ReceiptDetailScreen';
+import { receiptKeys } from '../receipts.keys';
 
 const { detail } = receiptFixtures;
 const voidedDetail = { ...detail, status: 'voided', commission: null };
@@ -17,8 +21,10 @@ function renderDetail(role: 'employee' | 'manager', routes: StubRoutes = {}, isO
   });
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+/** Navigates to the focused screen with other params, as a tap on a notification does. */
+function ReceiptLink({ receiptId }: { receiptId: string }) {
+  const navigation = useNavigation();
+  return <Button title="Open link" onPress={() => navigation.setParams({ receiptId } as never)} />;
 }
 
 test('shows an employee how their commission is worked out', async () => {
@@ -88,6 +94,25 @@ test('hides the controls once the receipt is voided', async () => {
 
   expect(await screen.findByText('Voided')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^(Void|Email|Edit)$/ })).toBeNull();
+});
+
+test('closes the Void sheet when a link opens another receipt', async () => {
+  const otherDetail = { ...detail, id: 'other-receipt', number: 7 };
+  const { queryClient, stub } = renderScreen(
+    <>
+      <ReceiptDetailScreen />
+      <ReceiptLink receiptId={otherDetail.id} />
+    </>,
+    { role: 'manager', params: { receiptId: detail.id }, routes: { 'GET /receipts/:id': detail } },
+  );
+  queryClient.setQueryData(receiptKeys.detail(otherDetail.id), otherDetail);
+  const link = screen.getByRole('button', { name: /Open link/i });
+  await pressButton('Void');
+  stub({ 'GET /receipts/:id': otherDetail });
+
+  fireEvent.press(link);
+
+  expect(screen.queryByText('Void this receipt?')).toBeNull();
 });
 
 test('emails the customer’s address by default', async () => {
