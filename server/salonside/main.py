@@ -1,6 +1,7 @@
 """Builds the ASGI application."""
 
 import asyncio
+import gc
 import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -81,6 +82,8 @@ async def _run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     )
     scheduler = create_scheduler(context)
     scheduler.start(paused=not context.settings.run_jobs)
+    # Full garbage collections would otherwise walk every imported module, and pause the worker.
+    gc.freeze()
     yield
     scheduler.shutdown(wait=False)
     listener.cancel()

@@ -20,24 +20,25 @@ from salonside.time_off.routes import router as time_off_router
 from salonside.timecards.routes import router as timecards_router
 from salonside.today.routes import router as today_router
 
+# FastAPI tries the routes in order, so the routers with the most traffic come first.
 ROUTERS = [
-    account_router,
+    receipts_router,
+    pay_router,
+    today_router,
+    notifications_router,
     approvals_router,
+    schedule_router,
+    bonuses_router,
+    account_router,
     assistant_router,
     auth_router,
-    bonuses_router,
     catalog_router,
-    notifications_router,
     operations_router,
-    pay_router,
     payroll_router,
     realtime_router,
-    receipts_router,
     reports_router,
-    schedule_router,
     stores_router,
     team_router,
     time_off_router,
     timecards_router,
-    today_router,
 ]

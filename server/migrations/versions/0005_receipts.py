@@ -68,13 +68,43 @@ def upgrade() -> None:
         sa.UniqueConstraint("store_id", "number"),
     )
     op.create_index(
-        "receipts_employee_id_business_date_idx", "receipts", ["employee_id", "business_date"]
+        "receipts_employee_id_store_id_business_date_idx",
+        "receipts",
+        ["employee_id", "store_id", "business_date"],
+        postgresql_include=[
+            "id",
+            "status",
+            "subtotal",
+            "discount",
+            "tip_total",
+            "commissionable_total",
+        ],
     )
     op.create_index(
-        "receipts_employee_id_created_at_id_idx", "receipts", ["employee_id", "created_at", "id"]
+        "receipts_employee_id_store_id_created_at_id_idx",
+        "receipts",
+        ["employee_id", "store_id", "created_at", "id"],
     )
     op.create_index(
-        "receipts_store_id_business_date_idx", "receipts", ["store_id", "business_date"]
+        "receipts_store_id_status_created_at_id_idx",
+        "receipts",
+        ["store_id", "status", "created_at", "id"],
+    )
+    op.create_index(
+        "receipts_store_id_business_date_idx",
+        "receipts",
+        ["store_id", "business_date"],
+        postgresql_include=[
+            "id",
+            "status",
+            "employee_id",
+            "subtotal",
+            "discount",
+            "tax",
+            "tip_total",
+            "cost_total",
+            "commissionable_total",
+        ],
     )
     op.create_index(
         "receipts_store_id_created_at_id_idx", "receipts", ["store_id", "created_at", "id"]
@@ -109,7 +139,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("receipt_id", "payment_index"),
     )
     op.create_index(
-        "payments_store_id_business_date_idx", "payments", ["store_id", "business_date"]
+        "payments_store_id_business_date_idx",
+        "payments",
+        ["store_id", "business_date"],
+        postgresql_include=["receipt_id", "method", "amount", "tip"],
     )
     op.create_table(
         "price_approvals",
@@ -245,12 +278,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("receipt_id", "line_index"),
     )
     op.create_index(
-        "receipt_lines_employee_id_business_date_idx",
+        "receipt_lines_employee_id_store_id_business_date_idx",
         "receipt_lines",
-        ["employee_id", "business_date"],
+        ["employee_id", "store_id", "business_date"],
+        postgresql_include=["receipt_id", "product_type", "qty", "line_total"],
     )
     op.create_index(
-        "receipt_lines_store_id_business_date_idx", "receipt_lines", ["store_id", "business_date"]
+        "receipt_lines_store_id_business_date_idx",
+        "receipt_lines",
+        ["store_id", "business_date"],
+        postgresql_include=[
+            "receipt_id",
+            "product_id",
+            "name",
+            "category",
+            "product_type",
+            "qty",
+            "unit_cost",
+            "discount",
+            "line_total",
+        ],
     )
     op.create_table(
         "receipt_submissions",

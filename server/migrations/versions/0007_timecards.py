@@ -60,9 +60,9 @@ def upgrade() -> None:
         ["store_id", "clock_out", "clock_in"],
     )
     op.create_index(
-        "time_clock_entries_user_id_clock_out_clock_in_idx",
+        "time_clock_entries_user_id_store_id_clock_out_clock_in_idx",
         "time_clock_entries",
-        ["user_id", "clock_out", "clock_in"],
+        ["user_id", "store_id", "clock_out", "clock_in"],
     )
     op.create_index(
         "time_clock_entries_clock_in_idx",

@@ -60,7 +60,7 @@ def upgrade() -> None:
         postgresql_where=sa.text("published AND reminded_at IS NULL"),
     )
     op.create_index("shifts_store_id_date_idx", "shifts", ["store_id", "date"])
-    op.create_index("shifts_user_id_date_idx", "shifts", ["user_id", "date"])
+    op.create_index("shifts_user_id_store_id_date_idx", "shifts", ["user_id", "store_id", "date"])
     op.create_table(
         "time_off_requests",
         sa.Column("store_id", sa.Uuid(), nullable=False),
@@ -127,9 +127,9 @@ def upgrade() -> None:
         ["store_id", "start_at", "id"],
     )
     op.create_index(
-        "time_off_requests_user_id_start_at_id_idx",
+        "time_off_requests_user_id_store_id_start_at_id_idx",
         "time_off_requests",
-        ["user_id", "start_at", "id"],
+        ["user_id", "store_id", "start_at", "id"],
     )
 
     protect_table("published_weeks", manager=Access(APPEND), employee=None)

@@ -23,7 +23,6 @@ RegisterKey = Annotated[
 
 async def require_user(session: SessionDep, context: ContextDep, token: SessionToken) -> Caller:
     caller = await authenticate_token(session, context.settings, token.credentials)
-    await restrict_session(session, caller.access_scope)
     current_store.set(caller.store)
     return caller
 

@@ -1,10 +1,11 @@
 """Bearer tokens. A token names a session row, which every request checks."""
 
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, case
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,16 +13,26 @@ from salonside.access.caller import Caller
 from salonside.core.clock import get_current_time
 from salonside.core.errors import UnauthorizedError
 from salonside.core.events import Audience, EventType, publish_event
-from salonside.core.row_security import run_as_owner
+from salonside.core.row_security import (
+    DatabaseRole,
+    build_scope_columns,
+    record_scope,
+    run_as_owner,
+)
 from salonside.core.settings import Settings
 from salonside.models.stores import Store
-from salonside.models.users import LoginSession, User
+from salonside.models.users import LoginSession, Role, User
 
 SESSION_LIFETIME = timedelta(days=365)
 TOKEN_ALGORITHM = "HS256"
 
+_DATABASE_ROLE = case(
+    (col(User.role) == Role.MANAGER, DatabaseRole.MANAGER.value), else_=DatabaseRole.EMPLOYEE.value
+)
+# Applying the caller's scope in the same statement saves every request a round trip.
 _SELECT_CALLER = (
     select(col(User.id), col(User.role), Store)
+    .add_columns(*build_scope_columns(_DATABASE_ROLE, col(Store.id), col(User.id)))
     .select_from(LoginSession)
     .join(User, col(User.id) == LoginSession.user_id)
     .join(Store, col(Store.id) == User.store_id)
@@ -49,21 +60,31 @@ def create_login_session(session: AsyncSession, settings: Settings, user: User) 
     return jwt.encode(claims, settings.token_signing_key, algorithm=TOKEN_ALGORITHM)
 
 
-async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Caller:
+# A token's claims never change and have no expiry. Its session row is what every request checks.
+@lru_cache(maxsize=4096)
+def _decode_token(token: str, signing_key: bytes) -> tuple[UUID, UUID]:
+    """Return the login session id and the user id."""
     try:
-        claims = jwt.decode(token, settings.token_signing_key, algorithms=[TOKEN_ALGORITHM])
+        claims = jwt.decode(token, signing_key, algorithms=[TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("The bearer token is invalid") from error
-    login_session_id = UUID(claims["sid"])
+    return UUID(claims["sid"]), UUID(claims["sub"])
+
+
+async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Caller:
+    """Return the caller that `token` names, and restrict `session` to that caller's rows."""
+    login_session_id, token_user_id = _decode_token(token, settings.token_signing_key)
     parameters = {"login_session_id": login_session_id, "now": get_current_time()}
     row = (await session.exec(_SELECT_CALLER, params=parameters)).first()
     if row is None:
-        select_deleted_at = select(User.deleted_at).where(User.id == UUID(claims["sub"]))
+        select_deleted_at = select(User.deleted_at).where(User.id == token_user_id)
         if (await session.exec(select_deleted_at)).first():
             raise AccountDeletedError("The account was deleted")
         raise UnauthorizedError("The session was revoked or has expired")
-    user_id, role, store = row
-    return Caller(user_id, role, login_session_id, store.to_profile())
+    user_id, role, store, *_ = row
+    caller = Caller(user_id, role, login_session_id, store.to_profile())
+    record_scope(session, caller.access_scope)
+    return caller
 
 
 async def revoke_login_session(session: AsyncSession, caller: Caller) -> None:

@@ -1,13 +1,14 @@
 """Looks up a store's people. Records hold user ids and get their names here, when read."""
 
 from collections.abc import Iterable
+from contextlib import nullcontext
 from uuid import UUID
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from salonside.core.errors import InvalidFieldError, NotFoundError
-from salonside.core.row_security import run_as_owner
+from salonside.core.row_security import is_employee_session, run_as_owner
 from salonside.core.schemas import ReadModel
 from salonside.core.text import fold_text
 from salonside.models.users import User, get_photo_url
@@ -31,7 +32,7 @@ async def load_people(
     statement = select(User.id, User.name, User.photo_id).where(
         User.store_id == store_id, col(User.id).in_(distinct_ids)
     )
-    async with run_as_owner(session):
+    async with run_as_owner(session) if is_employee_session(session) else nullcontext():
         rows = await session.exec(statement)
     return {
         user_id: PersonRead(id=user_id, name=name, photo_url=get_photo_url(photo_id))

@@ -31,7 +31,12 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         pool_size=settings.database_pool_size,
         max_overflow=0,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # PostgreSQL moves a prepared statement to one plan for all parameters, but stores
+            # and date ranges differ in size by orders of magnitude.
+            "prepare_threshold": None,
+        },
     )
 
 
@@ -50,11 +55,13 @@ async def lock_store(session: AsyncSession, store_id: UUID) -> None:
     await session.exec(select(func.pg_advisory_xact_lock(lock_key)))
 
 
-async def fetch_rows(session: AsyncSession, statement: Executable) -> Sequence[Row[Any]]:
+async def fetch_rows(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, object] | None = None
+) -> Sequence[Row[Any]]:
     """Run a SQLAlchemy select of plain columns, which `session.exec` types only up to four."""
     await session.flush()
     connection = await session.connection()
-    return (await connection.execute(statement)).all()
+    return (await connection.execute(statement, parameters)).all()
 
 
 def describe_outage(error: Exception) -> str:

@@ -86,7 +86,7 @@ def _validate_past_instant(instant: datetime) -> datetime:
 
 
 def _serialize_money(amount: Decimal) -> str:
-    return f"{round_money(amount, current_store.get().currency):f}"
+    return str(round_money(amount, current_store.get().currency))
 
 
 def _serialize_percent(percent: Decimal) -> str:

@@ -1,16 +1,29 @@
 """Selects the database role, store and user that row-level security applies to a session.
 
 A session starts as the table owner, which sees every store. Authentication narrows it with
-`restrict_session`; `run_as_owner` is the only way back.
+`restrict_session` or `record_scope`; `run_as_owner` is the only way back.
 """
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Connection, event, text
+from sqlalchemy import (
+    ColumnElement,
+    Connection,
+    SQLColumnExpression,
+    Text,
+    bindparam,
+    cast,
+    event,
+    func,
+    literal_column,
+    select,
+    true,
+)
 from sqlalchemy.orm import SessionTransaction
 from sqlmodel import Session
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -28,11 +41,22 @@ class AccessScope:
     user_id: UUID | None = None
 
 
+def build_scope_columns(
+    role: SQLColumnExpression[Any],
+    store_id: SQLColumnExpression[Any],
+    user_id: SQLColumnExpression[Any],
+) -> list[ColumnElement[str]]:
+    """Return columns that apply a scope to the rest of the transaction that selects them."""
+    values = {"role": role, "salonside.store_id": store_id, "salonside.user_id": user_id}
+    return [
+        func.set_config(literal_column(f"'{name}'"), cast(value, Text), true())
+        for name, value in values.items()
+    ]
+
+
 _SCOPE_KEY = "access_scope"
-_SET_SCOPE = text(
-    "SELECT set_config('role', :role, true),"
-    " set_config('salonside.store_id', :store_id, true),"
-    " set_config('salonside.user_id', :user_id, true)"
+_SET_SCOPE = select(
+    *build_scope_columns(bindparam("role"), bindparam("store_id"), bindparam("user_id"))
 )
 
 
@@ -63,6 +87,16 @@ async def _switch_scope(session: AsyncSession, scope: AccessScope | None) -> Non
 
 async def restrict_session(session: AsyncSession, scope: AccessScope) -> None:
     await _switch_scope(session, scope)
+
+
+def record_scope(session: AsyncSession, scope: AccessScope) -> None:
+    """Restrict a session whose transaction has already selected the columns of `scope`."""
+    session.info[_SCOPE_KEY] = scope
+
+
+def is_employee_session(session: AsyncSession) -> bool:
+    scope: AccessScope | None = session.info.get(_SCOPE_KEY)
+    return scope is not None and scope.role is DatabaseRole.EMPLOYEE
 
 
 @asynccontextmanager

@@ -28,6 +28,10 @@ def create_enum_column(enum_class: type[StrEnum], *, primary_key: bool = False) 
 
 
 class StoreOwned(SQLModel):
-    """A table under row-level security, which filters on `store_id`."""
+    """A table under row-level security, which filters on `store_id`.
+
+    An index on a person's long history includes `store_id` too. Without it, PostgreSQL intersects
+    that index with the store's, and may read one of them from end to end.
+    """
 
     store_id: UUID = Field(foreign_key="stores.id")

@@ -57,9 +57,39 @@ class Receipt(StoreOwned, table=True):
     __table_args__ = (
         UniqueConstraint("store_id", "number"),
         Index(None, "store_id", "created_at", "id"),
-        Index(None, "employee_id", "created_at", "id"),
-        Index(None, "store_id", "business_date"),
-        Index(None, "employee_id", "business_date"),
+        Index(None, "store_id", "status", "created_at", "id"),
+        Index(None, "employee_id", "store_id", "created_at", "id"),
+        # Pay and reports add up a date range from these two indexes alone.
+        Index(
+            None,
+            "store_id",
+            "business_date",
+            postgresql_include=[
+                "id",
+                "status",
+                "employee_id",
+                "subtotal",
+                "discount",
+                "tax",
+                "tip_total",
+                "cost_total",
+                "commissionable_total",
+            ],
+        ),
+        Index(
+            None,
+            "employee_id",
+            "store_id",
+            "business_date",
+            postgresql_include=[
+                "id",
+                "status",
+                "subtotal",
+                "discount",
+                "tip_total",
+                "commissionable_total",
+            ],
+        ),
         CheckConstraint("discount BETWEEN 0 AND subtotal AND tax >= 0", name="amounts"),
         CheckConstraint("total = subtotal - discount + tax", name="total"),
     )
@@ -106,8 +136,30 @@ class ReceiptLine(ReceiptPart, table=True):
 
     __tablename__ = "receipt_lines"
     __table_args__ = (
-        Index(None, "store_id", "business_date"),
-        Index(None, "employee_id", "business_date"),
+        # The first covers the reports, and the second covers bonus progress.
+        Index(
+            None,
+            "store_id",
+            "business_date",
+            postgresql_include=[
+                "receipt_id",
+                "product_id",
+                "name",
+                "category",
+                "product_type",
+                "qty",
+                "unit_cost",
+                "discount",
+                "line_total",
+            ],
+        ),
+        Index(
+            None,
+            "employee_id",
+            "store_id",
+            "business_date",
+            postgresql_include=["receipt_id", "product_type", "qty", "line_total"],
+        ),
         CheckConstraint("qty > 0 AND unit_price >= 0 AND line_total >= 0", name="amounts"),
         CheckConstraint("line_total = qty * unit_price - discount", name="line_total"),
     )
@@ -134,7 +186,12 @@ class ReceiptLine(ReceiptPart, table=True):
 class Payment(ReceiptPart, table=True):
     __tablename__ = "payments"
     __table_args__ = (
-        Index(None, "store_id", "business_date"),
+        Index(
+            None,
+            "store_id",
+            "business_date",
+            postgresql_include=["receipt_id", "method", "amount", "tip"],
+        ),
         CheckConstraint("amount >= 0 AND tip >= 0", name="amounts"),
     )
 

@@ -33,7 +33,7 @@ class Shift(StoreOwned, table=True):
     __tablename__ = "shifts"
     __table_args__ = (
         Index(None, "store_id", "date"),
-        Index(None, "user_id", "date"),
+        Index(None, "user_id", "store_id", "date"),
         Index(None, "start_at", postgresql_where=text("published AND reminded_at IS NULL")),
         CheckConstraint(
             "end_at > start_at AND end_at - start_at <= interval '24 hours'", name="duration"
@@ -61,7 +61,7 @@ class TimeOffRequest(StoreOwned, table=True):
     __table_args__ = (
         Index(None, "store_id", "date"),
         Index(None, "store_id", "start_at", "id"),
-        Index(None, "user_id", "start_at", "id"),
+        Index(None, "user_id", "store_id", "start_at", "id"),
         Index(None, "store_id", postgresql_where=text("status = 'pending'")),
         CheckConstraint("end_at > start_at", name="order"),
         ExcludeConstraint(

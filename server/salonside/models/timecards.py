@@ -33,7 +33,7 @@ class TimeClockEntry(StoreOwned, table=True):
     __tablename__ = "time_clock_entries"
     __table_args__ = (
         Index(None, "store_id", "clock_out", "clock_in"),
-        Index(None, "user_id", "clock_out", "clock_in"),
+        Index(None, "user_id", "store_id", "clock_out", "clock_in"),
         Index(None, "clock_in", postgresql_where=text("clock_out IS NULL")),
         Index(None, "store_id", postgresql_where=text("flag <> 'none'")),
         CheckConstraint("clock_out >= clock_in", name="order"),

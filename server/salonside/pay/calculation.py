@@ -8,7 +8,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Subquery, and_, func, select
+from sqlalchemy import ColumnElement, Row, and_, func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -18,10 +18,16 @@ from salonside.core.periods import DateRange
 from salonside.core.store_profile import StoreProfile
 from salonside.models.bonuses import BonusAward
 from salonside.models.receipts import Receipt, ReceiptStatus
-from salonside.pay.rates import PayRates, build_rate_subquery, load_pay_rates
+from salonside.pay.rates import RATES, PayRates, load_pay_rates
 from salonside.pay.worked_time import load_worked_minutes
 
 ONE_PERCENT = Decimal("0.01")
+# Joins each receipt to the row of `RATES` that was in force for it.
+IS_RATE_OF_RECEIPT = and_(
+    RATES.c.user_id == col(Receipt.employee_id),
+    RATES.c.start_date <= col(Receipt.business_date),
+    RATES.c.next_date > col(Receipt.business_date),
+)
 
 
 @dataclass(slots=True, kw_only=True)
@@ -78,18 +84,9 @@ def build_receipt_filter(
     return and_(condition, col(Receipt.employee_id) == user_id) if user_id else condition
 
 
-def build_receipt_rate_condition(rate: Subquery) -> ColumnElement[bool]:
-    """Join each receipt to the row of `build_rate_subquery` that was in force for it."""
-    return and_(
-        rate.c.user_id == col(Receipt.employee_id),
-        rate.c.start_date <= col(Receipt.business_date),
-        rate.c.next_date > col(Receipt.business_date),
-    )
-
-
-def build_commission_column(rate: Subquery, currency: str) -> ColumnElement[Decimal]:
-    """Return one receipt's commission at `rate`, or zero if its employee has no rate."""
-    commission = col(Receipt.commissionable_total) * rate.c.commission_pct * ONE_PERCENT
+def build_commission_column(currency: str) -> ColumnElement[Decimal]:
+    """Return one receipt's commission, or zero without a rate. It needs the join to `RATES`."""
+    commission = col(Receipt.commissionable_total) * RATES.c.commission_pct * ONE_PERCENT
     return func.coalesce(round_money_in_sql(commission, currency), ZERO)
 
 
@@ -150,7 +147,6 @@ async def _sum_receipts(
     session: AsyncSession, store: StoreProfile, date_range: DateRange, user_id: UUID | None
 ) -> Sequence[Row[Any]]:
     """Return user id, date, receipt count, sales, commission and tips per person and day."""
-    rate = build_rate_subquery(store.id)
     employee_id, business_date = col(Receipt.employee_id), col(Receipt.business_date)
     statement = (
         select(
@@ -158,11 +154,11 @@ async def _sum_receipts(
             business_date,
             func.count(),
             func.sum(col(Receipt.subtotal) - col(Receipt.discount)),
-            func.sum(build_commission_column(rate, store.currency)),
+            func.sum(build_commission_column(store.currency)),
             func.sum(col(Receipt.tip_total)),
         )
-        .outerjoin_from(Receipt, rate, build_receipt_rate_condition(rate))
+        .outerjoin_from(Receipt, RATES, IS_RATE_OF_RECEIPT)
         .where(build_receipt_filter(store.id, date_range, user_id))
         .group_by(employee_id, business_date)
     )
-    return await fetch_rows(session, statement)
+    return await fetch_rows(session, statement, {"store_id": store.id})

@@ -4,10 +4,9 @@ from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
-from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import Subquery, func, select
+from sqlalchemy import Subquery, Uuid, bindparam, func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -55,10 +54,9 @@ class PayRates:
         return round_money(commission, self.currency)
 
 
-# Building the expression takes longer than running it, and it depends on `store_id` alone.
-@lru_cache(maxsize=256)
-def build_rate_subquery(store_id: UUID) -> Subquery:
+def _build_rate_subquery() -> Subquery:
     """Return rows with the columns of `PayRate`: each assignment, split by its group's rates."""
+    store_id = bindparam("store_id", type_=Uuid)
     assignments = (
         select(
             SalaryAssignment,
@@ -102,9 +100,14 @@ def build_rate_subquery(store_id: UUID) -> Subquery:
     )
 
 
+# A statement that uses this subquery needs the parameter `store_id`.
+RATES = _build_rate_subquery()
+_SELECT_RATES = select(RATES)
+
+
 async def load_pay_rates(session: AsyncSession, store: StoreProfile) -> PayRates:
     """Load every rate that the session may read: an employee's session gets only their own."""
     rates_by_user = defaultdict(list)
-    for row in await fetch_rows(session, select(build_rate_subquery(store.id))):
+    for row in await fetch_rows(session, _SELECT_RATES, {"store_id": store.id}):
         rates_by_user[row.user_id].append(PayRate(*row))
     return PayRates(store.currency, rates_by_user)

@@ -4,7 +4,7 @@ from collections import Counter
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, literal_column
+from sqlalchemy import ColumnElement
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -14,8 +14,6 @@ from salonside.core.store_profile import StoreProfile
 from salonside.models.timecards import TimecardFlag, TimeClockEntry
 
 ONE_MINUTE = timedelta(minutes=1)
-# A literal, because a prepared statement's parameter cannot match the partial index.
-HAS_STORED_FLAG = col(TimeClockEntry.flag) != literal_column(f"'{TimecardFlag.NONE}'")
 
 
 def truncate_to_minute(instant: datetime) -> datetime:
@@ -98,7 +96,7 @@ async def list_unsettled_entries(
     """Return the entries of any date that are open or flagged, earliest first."""
     statement = select(TimeClockEntry).where(
         TimeClockEntry.store_id == store_id,
-        or_(col(TimeClockEntry.clock_out).is_(None), HAS_STORED_FLAG),
+        or_(col(TimeClockEntry.clock_out).is_(None), col(TimeClockEntry.flag) != TimecardFlag.NONE),
         col(TimeClockEntry.deleted_at).is_(None),
     )
     if user_id:

@@ -68,17 +68,24 @@ async def load_conflicting_shifts(
     session: AsyncSession, store: StoreProfile, requests: Sequence[TimeOffRequest]
 ) -> defaultdict[UUID, list[Shift]]:
     """Map the id of each pending or approved request to the shifts that it overlaps."""
-    request_ids = [request.id for request in requests if request.status in ACTIVE_TIME_OFF_STATUSES]
+    dates_by_id = {
+        request.id: request.date
+        for request in requests
+        if request.status in ACTIVE_TIME_OFF_STATUSES
+    }
+    # Under row-level security, PostgreSQL does not use `date - 1` as an index bound.
+    shift_dates = {*dates_by_id.values(), *(day - ONE_DAY for day in dates_by_id.values())}
     overlaps_request = and_(
         Shift.user_id == TimeOffRequest.user_id,
-        col(Shift.date).between(col(TimeOffRequest.date) - 1, col(TimeOffRequest.date)),
+        Shift.store_id == store.id,
+        col(Shift.date).in_(shift_dates),
         Shift.start_at < TimeOffRequest.end_at,
         Shift.end_at > TimeOffRequest.start_at,
     )
     statement = (
         select(TimeOffRequest.id, Shift)
         .join(Shift, overlaps_request)
-        .where(TimeOffRequest.store_id == store.id, col(TimeOffRequest.id).in_(request_ids))
+        .where(TimeOffRequest.store_id == store.id, col(TimeOffRequest.id).in_(dates_by_id))
         .order_by(col(Shift.start_at))
     )
     shifts_by_request: defaultdict[UUID, list[Shift]] = defaultdict(list)

@@ -3,6 +3,7 @@
 import pytest
 from sqlalchemy import text
 
+from salonside.access.login_sessions import authenticate_token
 from salonside.core.row_security import AccessScope, DatabaseRole, restrict_session, run_as_owner
 
 
@@ -15,6 +16,29 @@ async def session(context, salon):
 
 async def get_role(session):
     return await session.scalar(text("SELECT current_setting('role')"))
+
+
+@pytest.mark.parametrize("role", ["employee", "manager"])
+async def test_authentication_applies_the_role_store_and_user_of_the_caller(context, salon, role):
+    person = await salon.create_employee(role=role)
+    select_scope = text(
+        "SELECT current_setting('role'), current_setting('salonside.store_id'),"
+        " current_setting('salonside.user_id')"
+    )
+
+    async with context.session_factory() as session:
+        await authenticate_token(session, context.settings, person.token)
+        scope = (await session.exec(select_scope)).one()
+
+    assert scope == (f"salonside_{role}", salon.id, person.id)
+
+
+async def test_role_of_an_authenticated_session_survives_a_commit(context, employee):
+    async with context.session_factory() as session:
+        await authenticate_token(session, context.settings, employee.token)
+        await session.commit()
+
+        assert await get_role(session) == "salonside_employee"
 
 
 async def test_role_survives_a_commit(session):
