@@ -2,12 +2,14 @@
 
 from datetime import timedelta
 from functools import lru_cache
+from typing import Any
 from uuid import UUID
 
 import jwt
 from sqlalchemy import bindparam, case
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from salonside.access.caller import Caller
 from salonside.core.clock import get_current_time
@@ -30,15 +32,15 @@ _DATABASE_ROLE = case(
     (col(User.role) == Role.MANAGER, DatabaseRole.MANAGER.value), else_=DatabaseRole.EMPLOYEE.value
 )
 # Applying the caller's scope in the same statement saves every request a round trip.
-_SELECT_CALLER = (
-    select(col(User.id), col(User.role), Store)
-    .add_columns(*build_scope_columns(_DATABASE_ROLE, col(Store.id), col(User.id)))
+_SCOPE_COLUMNS = build_scope_columns(_DATABASE_ROLE, col(Store.id), col(User.id))
+_SELECT_CALLER: Select[Any] = (
+    Select(col(User.id), col(User.role), Store, *_SCOPE_COLUMNS)
     .select_from(LoginSession)
     .join(User, col(User.id) == LoginSession.user_id)
     .join(Store, col(Store.id) == User.store_id)
     .where(
-        LoginSession.id == bindparam("login_session_id"),
-        LoginSession.expires_at > bindparam("now"),
+        col(LoginSession.id) == bindparam("login_session_id"),
+        col(LoginSession.expires_at) > bindparam("now"),
         col(User.active),
     )
 )

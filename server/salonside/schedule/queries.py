@@ -5,13 +5,14 @@ from collections.abc import Collection, Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlmodel import and_, col, select
+from sqlmodel import col, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from salonside.core.clock import get_current_time
 from salonside.core.periods import ONE_DAY, DateRange
 from salonside.core.store_profile import StoreProfile
 from salonside.models.schedule import PublishedWeek, Shift, TimeOffRequest, TimeOffStatus
+from salonside.schedule.grouping import group_by_user
 
 ACTIVE_TIME_OFF_STATUSES = (TimeOffStatus.PENDING, TimeOffStatus.APPROVED)
 # iOS keeps at most 64 pending local notifications.
@@ -68,27 +69,25 @@ async def load_conflicting_shifts(
     session: AsyncSession, store: StoreProfile, requests: Sequence[TimeOffRequest]
 ) -> defaultdict[UUID, list[Shift]]:
     """Map the id of each pending or approved request to the shifts that it overlaps."""
-    dates_by_id = {
-        request.id: request.date
-        for request in requests
-        if request.status in ACTIVE_TIME_OFF_STATUSES
+    active_requests = [
+        request for request in requests if request.status in ACTIVE_TIME_OFF_STATUSES
+    ]
+    # A shift of the day before may run past midnight. The days are listed because, under
+    # row-level security, a join on `date - 1` reads the person's whole history for each request.
+    user_days = {
+        (request.user_id, day)
+        for request in active_requests
+        for day in (request.date - ONE_DAY, request.date)
     }
-    # Under row-level security, PostgreSQL does not use `date - 1` as an index bound.
-    shift_dates = {*dates_by_id.values(), *(day - ONE_DAY for day in dates_by_id.values())}
-    overlaps_request = and_(
-        Shift.user_id == TimeOffRequest.user_id,
-        Shift.store_id == store.id,
-        col(Shift.date).in_(shift_dates),
-        Shift.start_at < TimeOffRequest.end_at,
-        Shift.end_at > TimeOffRequest.start_at,
+    statement = select(Shift).where(
+        Shift.store_id == store.id, tuple_(col(Shift.user_id), col(Shift.date)).in_(user_days)
     )
-    statement = (
-        select(TimeOffRequest.id, Shift)
-        .join(Shift, overlaps_request)
-        .where(TimeOffRequest.store_id == store.id, col(TimeOffRequest.id).in_(dates_by_id))
-        .order_by(col(Shift.start_at))
-    )
+    shifts_by_user = group_by_user(await session.exec(statement.order_by(col(Shift.start_at))))
     shifts_by_request: defaultdict[UUID, list[Shift]] = defaultdict(list)
-    for request_id, shift in await session.exec(statement):
-        shifts_by_request[request_id].append(shift)
+    for request in active_requests:
+        shifts_by_request[request.id] = [
+            shift
+            for shift in shifts_by_user[request.user_id]
+            if shift.start_at < request.end_at and shift.end_at > request.start_at
+        ]
     return shifts_by_request
