@@ -56,6 +56,7 @@ def create_app(settings: Settings, email_sender: EmailSender, push_sender: PushS
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     app.state.engine = create_database_engine(settings)
+    app.state.checkout_limiter = asyncio.Semaphore(settings.database_pool_size)
     app.state.event_hub = EventHub()
     app.state.context = AppContext(
         settings, create_session_factory(app.state.engine), email_sender, push_sender

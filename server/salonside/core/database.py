@@ -1,5 +1,6 @@
 """Connections, sessions and locks."""
 
+import asyncio
 from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID
@@ -16,6 +17,7 @@ from salonside.core.errors import ApiError
 from salonside.core.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 3
+CHECKOUT_TIMEOUT_SECONDS = 30
 DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
 
 SessionFactory = async_sessionmaker[AsyncSession]
@@ -42,6 +44,19 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+
+
+async def check_out_connection(session: AsyncSession, limiter: asyncio.Semaphore) -> None:
+    """Give `session` its connection, in order of arrival.
+
+    The pool lets a newcomer overtake a waiting request, which then starts again at the back of
+    the queue. `limiter` is first in, first out, and keeps that queue short.
+    """
+    try:
+        async with asyncio.timeout(CHECKOUT_TIMEOUT_SECONDS), limiter:
+            await session.connection()
+    except TimeoutError as error:
+        raise PoolTimeoutError(f"No connection within {CHECKOUT_TIMEOUT_SECONDS} s") from error
 
 
 async def lock_store(session: AsyncSession, store_id: UUID) -> None:

@@ -8,6 +8,7 @@ from fastapi.requests import HTTPConnection
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from salonside.core.context import AppContext
+from salonside.core.database import check_out_connection
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:
@@ -18,6 +19,7 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
     context = await get_context(request)
     async with context.session_factory() as session:
+        await check_out_connection(session, request.app.state.checkout_limiter)
         yield session
         await session.commit()
 
