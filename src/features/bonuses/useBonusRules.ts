@@ -8,7 +8,13 @@ import { ROOTS_BY_EVENT } from '../../core/realtime';
 import { useWriteMutation, type WriteMutation } from '../common';
 import { bonusKeys } from './bonuses.keys';
 import {
-  bonusesService,
+  createRule,
+  deleteRule,
+  endRule,
+  getRule,
+  listCurrentRules,
+  listEndedRules,
+  updateRule,
   type BonusRule,
   type BonusRuleDetail,
   type BonusRuleWrite,
@@ -29,21 +35,21 @@ const RULE_WRITE_OPTIONS = {
 export function useCurrentRules(): UseQueryResult<BonusRule[]> {
   return useQuery({
     queryKey: bonusKeys.currentRules,
-    queryFn: () => bonusesService.listCurrentRules(),
+    queryFn: () => listCurrentRules(),
   });
 }
 
 export function useEndedRules(): PagedQuery<BonusRule> {
   return usePagedQuery({
     queryKey: bonusKeys.endedRules,
-    fetchPage: bonusesService.listEndedRules,
+    fetchPage: listEndedRules,
   });
 }
 
 export function useRuleDetail(ruleId: string): UseQueryResult<BonusRuleDetail> {
   return useQuery({
     queryKey: bonusKeys.getRuleKey(ruleId),
-    queryFn: () => bonusesService.getRule(ruleId),
+    queryFn: () => getRule(ruleId),
   });
 }
 
@@ -54,9 +60,7 @@ export function useSaveRule(ruleId: string | undefined): WriteMutation<BonusRule
   return useWriteMutation({
     ...RULE_WRITE_OPTIONS,
     mutationFn: (values: BonusRuleWrite) =>
-      ruleId
-        ? bonusesService.updateRule(ruleId, values)
-        : bonusesService.createRule(newRuleId, values),
+      ruleId ? updateRule(ruleId, values) : createRule(newRuleId, values),
     successMessage: ruleId ? 'Bonus saved' : 'Bonus created',
   });
 }
@@ -64,7 +68,7 @@ export function useSaveRule(ruleId: string | undefined): WriteMutation<BonusRule
 export function useEndRule(ruleId: string): WriteMutation<BonusRule> {
   return useWriteMutation({
     ...RULE_WRITE_OPTIONS,
-    mutationFn: () => bonusesService.endRule(ruleId),
+    mutationFn: () => endRule(ruleId),
     successMessage: 'The bonus ends today',
   });
 }
@@ -72,7 +76,7 @@ export function useEndRule(ruleId: string): WriteMutation<BonusRule> {
 export function useDeleteRule(ruleId: string, onSuccess: () => void): WriteMutation<unknown> {
   return useWriteMutation({
     ...RULE_WRITE_OPTIONS,
-    mutationFn: () => bonusesService.deleteRule(ruleId),
+    mutationFn: () => deleteRule(ruleId),
     successMessage: 'Bonus deleted',
     onSuccess,
   });

@@ -3,19 +3,19 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { ROOTS_BY_EVENT } from '../../core/realtime';
 import { useWriteMutation, type WriteMutation } from '../common';
 import { catalogKeys } from './catalog.keys';
-import { catalogService, type Product, type ProductWrite } from './catalog.service';
+import { listProducts, saveProduct, type Product, type ProductWrite } from './catalog.service';
 
 /** The whole catalog in name order, inactive products included. */
 export function useProducts(): UseQueryResult<Product[]> {
   return useQuery({
     queryKey: catalogKeys.products,
-    queryFn: async () => (await catalogService.listProducts()).items,
+    queryFn: async () => (await listProducts()).items,
   });
 }
 
 export function useSaveProduct(productId: string): WriteMutation<Product, ProductWrite> {
   return useWriteMutation({
-    mutationFn: (body: ProductWrite) => catalogService.saveProduct(productId, body),
+    mutationFn: (body: ProductWrite) => saveProduct(productId, body),
     // Today shows a setup checklist until the store has a product.
     invalidates: [...ROOTS_BY_EVENT['product.updated'], 'today'],
     successMessage: product => `${product.name} saved`,

@@ -8,7 +8,7 @@ import { useDebouncedValue } from '../common';
 import { EDIT_ERROR_MESSAGES } from './receiptLabels';
 import { createContentsSchema, type EditForm } from './receiptForms.schema';
 import { receiptKeys } from './receipts.keys';
-import { receiptsService } from './receipts.service';
+import { previewEdit } from './receipts.service';
 import type { ReceiptPreview } from './receipts.types';
 
 export interface EditPreview {
@@ -35,9 +35,7 @@ export function useEditPreview(receiptId: string, form: EditForm): EditPreview {
 
   const query = useQuery({
     queryKey: receiptKeys.preview(receiptId, debouncedContents),
-    queryFn: debouncedContents
-      ? () => receiptsService.previewEdit(receiptId, debouncedContents)
-      : skipToken,
+    queryFn: debouncedContents ? () => previewEdit(receiptId, debouncedContents) : skipToken,
     placeholderData: keepPreviousData,
     gcTime: 0,
     meta: { isPersisted: false },

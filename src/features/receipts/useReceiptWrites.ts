@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { ROOTS_BY_EVENT } from '../../core/realtime';
 import { useWriteMutation, type WriteMutation } from '../common';
 import { receiptKeys } from './receipts.keys';
-import { receiptsService } from './receipts.service';
+import { editReceipt, emailReceipt, voidReceipt } from './receipts.service';
 import type { Receipt, ReceiptEdit } from './receipts.types';
 
 /** Each write returns the whole receipt, which replaces the cached one at once. */
@@ -24,21 +24,21 @@ function useReceiptWrite<Variables>(
 
 export function useEditReceipt(receiptId: string): WriteMutation<Receipt, ReceiptEdit> {
   return useReceiptWrite(
-    (edit: ReceiptEdit) => receiptsService.editReceipt(receiptId, edit),
+    (edit: ReceiptEdit) => editReceipt(receiptId, edit),
     receipt => `Receipt #${receipt.number} updated`,
   );
 }
 
 export function useVoidReceipt(receiptId: string): WriteMutation<Receipt, { reason: string }> {
   return useReceiptWrite(
-    ({ reason }: { reason: string }) => receiptsService.voidReceipt(receiptId, reason),
+    ({ reason }: { reason: string }) => voidReceipt(receiptId, reason),
     receipt => `Receipt #${receipt.number} voided`,
   );
 }
 
 export function useEmailReceipt(receiptId: string): WriteMutation<Receipt, { email: string }> {
   return useReceiptWrite(
-    ({ email }: { email: string }) => receiptsService.emailReceipt(receiptId, email),
+    ({ email }: { email: string }) => emailReceipt(receiptId, email),
     () => 'Receipt sent',
   );
 }

@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { usePagedQuery, type PagedQuery } from '../../core/queries';
 import { receiptKeys } from './receipts.keys';
-import { receiptsService } from './receipts.service';
+import { getReceipt, listReceipts } from './receipts.service';
 import type { Receipt, ReceiptFilters, ReceiptSummary } from './receipts.types';
 
 /** Newest first. The server limits an employee to their own receipts. */
@@ -12,7 +12,7 @@ export function useReceipts(
 ): PagedQuery<ReceiptSummary> {
   return usePagedQuery({
     queryKey: receiptKeys.list(filters),
-    fetchPage: cursor => receiptsService.listReceipts(filters, cursor),
+    fetchPage: cursor => listReceipts(filters, cursor),
     ...options,
   });
 }
@@ -20,6 +20,6 @@ export function useReceipts(
 export function useReceipt(receiptId: string): UseQueryResult<Receipt> {
   return useQuery({
     queryKey: receiptKeys.detail(receiptId),
-    queryFn: () => receiptsService.getReceipt(receiptId),
+    queryFn: () => getReceipt(receiptId),
   });
 }

@@ -10,15 +10,16 @@ export type ReportUnit = Schema<'Unit'>;
 /** The server resolves a preset, because only it knows the store's pay periods. */
 export type ReportRange = { preset: Schema<'RangePreset'> } | DateRange;
 
-export const reportsService = {
-  getReport(type: ReportType, range: ReportRange): Promise<Report> {
-    return api.get('/reports/{report_type}', { path: { report_type: type }, query: range });
-  },
+export function getReport(type: ReportType, range: ReportRange): Promise<Report> {
+  return api.get('/reports/{report_type}', { path: { report_type: type }, query: range });
+}
 
-  async downloadCsv(type: ReportType, { startDate, endDate }: DateRange): Promise<CsvFile> {
-    const { data } = await httpClient.get<string>(`/reports/${type}`, {
-      params: { startDate, endDate, format: 'csv' },
-    });
-    return { fileName: `${type}_${startDate}_to_${endDate}.csv`, text: data };
-  },
-};
+export async function downloadCsv(
+  type: ReportType,
+  { startDate, endDate }: DateRange,
+): Promise<CsvFile> {
+  const { data } = await httpClient.get<string>(`/reports/${type}`, {
+    params: { startDate, endDate, format: 'csv' },
+  });
+  return { fileName: `${type}_${startDate}_to_${endDate}.csv`, text: data };
+}

@@ -1,11 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { reportKeys } from './reports.keys';
-import { reportsService, type Report, type ReportRange, type ReportType } from './reports.service';
+import { getReport, type Report, type ReportRange, type ReportType } from './reports.service';
 
 export function useReport(type: ReportType, range: ReportRange): UseQueryResult<Report> {
   return useQuery({
     queryKey: reportKeys.report(type, range),
-    queryFn: () => reportsService.getReport(type, range),
+    queryFn: () => getReport(type, range),
   });
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../../core/services';
 import { useWriteMutation, WriteIconButton } from '../../common';
 import type { DateRange } from '../../forms';
-import { reportsService, type ReportType } from '../reports.service';
+import { downloadCsv, type ReportType } from '../reports.service';
 
 interface ShareCsvButtonProps {
   type: ReportType;
@@ -14,8 +14,7 @@ interface ShareCsvButtonProps {
 export function ShareCsvButton({ type, dates }: ShareCsvButtonProps): ReactElement {
   const { fileSharing } = useServices();
   const sharing = useWriteMutation({
-    mutationFn: async (range: DateRange) =>
-      fileSharing.shareCsv(await reportsService.downloadCsv(type, range)),
+    mutationFn: async (range: DateRange) => fileSharing.shareCsv(await downloadCsv(type, range)),
     invalidates: [],
   });
 
