@@ -3,7 +3,7 @@
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 
 from salonside.core.errors import InvalidFieldError
 
@@ -11,6 +11,15 @@ MAX_MEGAPIXELS = 50
 MAX_SIDE_PIXELS = 640
 JPEG_QUALITY = 85
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP", "GIF"]
+TRANSPOSE_BY_EXIF_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 # MAX_MEGAPIXELS is checked before decoding and is stricter than Pillow's own limit.
 Image.MAX_IMAGE_PIXELS = None
@@ -29,7 +38,7 @@ def convert_photo(upload: IO[bytes]) -> bytes:
         with Image.open(upload, formats=ACCEPTED_FORMATS) as image:
             _validate_resolution(image)
             image.thumbnail((MAX_SIDE_PIXELS, MAX_SIDE_PIXELS))
-            upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+            upright_image = _apply_orientation(image).convert("RGBA")
     except (OSError, SyntaxError, ValueError) as error:
         raise UnreadablePhotoError(
             "photo", "Must be a complete JPEG, PNG, WebP or GIF image; convert HEIC to JPEG first"
@@ -41,6 +50,13 @@ def convert_photo(upload: IO[bytes]) -> bytes:
     output = BytesIO()
     canvas.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
+
+
+def _apply_orientation(image: Image.Image) -> Image.Image:
+    """`ImageOps.exif_transpose` also re-encodes the other tags, and raises on a mistyped one."""
+    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    method = TRANSPOSE_BY_EXIF_ORIENTATION.get(orientation)
+    return image if method is None else image.transpose(method)
 
 
 def _validate_resolution(image: Image.Image) -> None:

@@ -30,13 +30,41 @@ async def test_large_photo_is_scaled_down(employee):
     assert photo.size == (640, 480)
 
 
-async def test_exif_orientation_is_applied(employee):
+@pytest.mark.parametrize(
+    ("orientation", "expected_size", "expected_corner"),
+    [
+        (1, (40, 30), (0, 0)),
+        (2, (40, 30), (39, 0)),
+        (3, (40, 30), (39, 29)),
+        (4, (40, 30), (0, 29)),
+        (5, (30, 40), (0, 0)),
+        (6, (30, 40), (29, 0)),
+        (7, (30, 40), (29, 39)),
+        (8, (30, 40), (0, 39)),
+    ],
+)
+async def test_exif_orientation_is_applied(employee, orientation, expected_size, expected_corner):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+    image = Image.new("RGB", (40, 30), "black")
+    image.paste("white", (0, 0, 10, 10))
+
+    photo = await upload_and_open(employee, encode_image(image, "JPEG", exif=exif))
+
+    assert photo.size == expected_size
+    assert photo.convert("L").getpixel(expected_corner) > 200
+
+
+async def test_mistyped_exif_tag_does_not_prevent_rotation(employee):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    # Renumbers the Make tag (0x010F) as ImageWidth (0x0100), whose value must be an integer.
+    mistyped_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x00")
 
-    content = encode_image(Image.new("RGB", (1600, 1200)), "JPEG", exif=exif)
+    content = encode_image(Image.new("RGB", (40, 30)), "JPEG", exif=mistyped_exif)
 
-    assert (await upload_and_open(employee, content)).size == (480, 640)
+    assert (await upload_and_open(employee, content)).size == (30, 40)
 
 
 async def test_metadata_is_removed(employee):
