@@ -12,11 +12,12 @@ from salonside.bonuses.progress import DailyMetrics, is_eligible, load_daily_met
 from salonside.core.clock import get_current_time
 from salonside.core.events import EventType, publish_event
 from salonside.core.money import format_money
+from salonside.core.periods import DateRange
 from salonside.core.store_profile import StoreProfile
 from salonside.models.bonuses import BonusAward, BonusRule
 from salonside.models.notifications import NotificationType
 from salonside.notifications.service import NotificationContent, create_notifications
-from salonside.pay.rates import load_pay_rates
+from salonside.pay.rates import PayRates, load_pay_rates
 
 
 async def evaluate_bonuses(
@@ -69,8 +70,11 @@ async def evaluate_rules(
                     changed_awards.append(award)
                 continue
             reached_date = metrics.find_reached_date(user_id, rule)
-            if reached_date and is_eligible(rule, user_id, rates, store.get_today()):
-                changed_awards.append(_add_award(session, rule, user_id, reached_date))
+            if reached_date is None:
+                continue
+            candidate_range = DateRange(reached_date, max(reached_date, store.get_today()))
+            if award_date := _find_first_eligible_date(rule, user_id, rates, candidate_range):
+                changed_awards.append(_add_award(session, rule, user_id, award_date))
                 deliveries.append((user_id, _describe_award(store, rule)))
 
     await create_notifications(session, deliveries)
@@ -90,6 +94,14 @@ async def load_awards(
     return {(award.rule_id, award.user_id): award for award in await session.exec(statement)}
 
 
+def _find_first_eligible_date(
+    rule: BonusRule, user_id: UUID, rates: PayRates, date_range: DateRange
+) -> date | None:
+    """An award is never dated before a move into its group, which must not change earlier pay."""
+    days = (day for day in date_range.list_days() if day <= rule.end_date)
+    return next((day for day in days if is_eligible(rule, user_id, rates, day)), None)
+
+
 def _update_revocation(
     award: BonusAward, rule: BonusRule, metrics: DailyMetrics, *, can_revoke: bool
 ) -> bool:
@@ -105,7 +117,7 @@ def _update_revocation(
 
 
 def _add_award(
-    session: AsyncSession, rule: BonusRule, user_id: UUID, reached_date: date
+    session: AsyncSession, rule: BonusRule, user_id: UUID, business_date: date
 ) -> BonusAward:
     award = BonusAward(
         store_id=rule.store_id,
@@ -116,7 +128,7 @@ def _add_award(
         start_date=rule.start_date,
         end_date=rule.end_date,
         amount=rule.amount,
-        business_date=reached_date,
+        business_date=business_date,
     )
     session.add(award)
     return award

@@ -85,9 +85,9 @@ async def load_daily_metrics(
     return DailyMetrics(days_by_user)
 
 
-def is_eligible(rule: BonusRule, user_id: UUID, rates: PayRates, today: date) -> bool:
-    """Judge by the person's salary group on the day of the window that is nearest to today."""
+def is_eligible(rule: BonusRule, user_id: UUID, rates: PayRates, day: date) -> bool:
+    """Judge by the person's salary group on the day of the window that is nearest to `day`."""
     if not rule.applies_to:
         return True
-    rate = rates.get_rate(user_id, min(max(today, rule.start_date), rule.end_date))
+    rate = rates.get_rate(user_id, min(max(day, rule.start_date), rule.end_date))
     return rate is not None and rate.salary_group_id in rule.applies_to

@@ -6,7 +6,8 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from salonside.bonuses.awards import evaluate_bonuses
+from salonside.bonuses.awards import evaluate_rules
+from salonside.bonuses.queries import list_rules_in_range
 from salonside.core.errors import InvalidFieldError
 from salonside.core.events import EventType, publish_event
 from salonside.core.periods import DateRange
@@ -55,7 +56,8 @@ async def _apply_group_change(
     session: AsyncSession, store: StoreProfile, user_id: UUID, effective_date: date
 ) -> None:
     today = store.get_today()
-    award_dates = await evaluate_bonuses(session, store, [user_id], today, can_revoke=False)
-    changed_range = DateRange(min([effective_date, today, *award_dates]), today)
+    changed_range = DateRange(min(effective_date, today), today)
+    rules = await list_rules_in_range(session, store.id, changed_range)
+    await evaluate_rules(session, store, [rule for rule in rules if rule.applies_to], [user_id])
     await reconcile_closed_periods(session, store, [user_id], changed_range, "Salary group changed")
     publish_event(session, EventType.PAY_UPDATED, store.id, user_id=user_id)

@@ -1,17 +1,13 @@
 import asyncio
 
 from tests.support.notifications import list_notifications
+from tests.support.receipts import post_void
 from tests.support.salon import read_json
 
 
 async def list_awards(person):
     items = read_json(await person.client.get("/bonuses/awards"))["items"]
     return [(item["date"], item["amount"]) for item in items]
-
-
-async def void_receipt(manager, receipt):
-    url = f"/receipts/{receipt['id']}/void"
-    read_json(await manager.client.post(url, json={"reason": "Rung twice"}))
 
 
 async def test_reaching_the_target_adds_the_award_to_pay(salon, employee, haircut, create_rule):
@@ -80,7 +76,7 @@ async def test_void_below_the_target_revokes_the_award(
     await create_rule()
     receipt = await salon.create_receipt(employee, haircut, qty=3)
 
-    await void_receipt(manager, receipt)
+    read_json(await post_void(manager, receipt))
 
     assert await list_awards(employee) == []
 
@@ -93,7 +89,7 @@ async def test_void_is_judged_by_the_target_that_was_reached(
     extra_receipt = await salon.create_receipt(employee, haircut)
     await update_rule(rule, target="900")
 
-    await void_receipt(manager, extra_receipt)
+    read_json(await post_void(manager, extra_receipt))
 
     assert await list_awards(employee) == [("2027-01-08", "50.00")]
 
@@ -102,9 +98,8 @@ async def test_reaching_the_target_again_reinstates_the_same_award(
     salon, manager, employee, haircut, create_rule
 ):
     await create_rule()
-    await void_receipt(
-        manager, await salon.create_receipt(employee, haircut, qty=3, at="2027-01-05T12:00")
-    )
+    receipt = await salon.create_receipt(employee, haircut, qty=3, at="2027-01-05T12:00")
+    read_json(await post_void(manager, receipt))
 
     await salon.create_receipt(employee, haircut, qty=3)
 
