@@ -99,3 +99,17 @@ test('error', async ({ page, store, capture }) => {
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await capture('error');
 });
+
+test('tapped charts', async ({ page, capture }) => {
+  await openReports(page, getSalonAccount('dana'));
+  await page.getByRole('radio', { name: 'Payments' }).click();
+  // Just left of the top of the ring is the end of the smallest segment.
+  await page.getByRole('img', { name: /^Collected/ }).click({ position: { x: 62, y: 10 } });
+  const methods = page.getByRole('radiogroup', { name: 'Collected' }).getByRole('radio');
+  await expect(methods.last()).toBeChecked();
+  await capture('payments-tapped');
+
+  await page.getByRole('radio', { name: 'Products' }).click();
+  await page.getByRole('button', { name: /· \$/ }).nth(1).click();
+  await capture('products-tapped');
+});

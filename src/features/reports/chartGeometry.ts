@@ -37,3 +37,27 @@ export function layOutBars(values: readonly number[], width: number, height: num
   });
   return { bars, baseline };
 }
+
+/** Fractions of a full turn, clockwise from the top of a ring. */
+export interface Segment {
+  start: number;
+  length: number;
+}
+
+function sumValues(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+export function layOutSegments(values: readonly number[]): Segment[] {
+  const total = sumValues(values);
+  return values.map((value, index) => ({
+    start: sumValues(values.slice(0, index)) / total,
+    length: value / total,
+  }));
+}
+
+/** `x` and `y` are relative to the ring's center, with `y` increasing downward. */
+export function findSegmentIndex(segments: readonly Segment[], x: number, y: number): number {
+  const turnFraction = (Math.atan2(x, -y) / (2 * Math.PI) + 1) % 1;
+  return segments.filter(segment => segment.start <= turnFraction).length - 1;
+}

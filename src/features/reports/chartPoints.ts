@@ -10,6 +10,8 @@ export interface ChartPoint {
   /** For geometry only. Text shows `formattedValue`, which is exact. */
   value: number;
   formattedValue: string;
+  /** The row's other columns. */
+  details: { title: string; formattedValue: string }[];
 }
 
 function formatAxisLabel({ bucket, rows }: Report, { startDate, label }: ReportRow): string {
@@ -26,12 +28,19 @@ function formatAxisLabel({ bucket, rows }: Report, { startDate, label }: ReportR
 /** Returns the headline's column, a point for each row. */
 export function listChartPoints(report: Report, formatValue: ValueFormatter): ChartPoint[] {
   const { columnKey, unit } = report.headline;
+  const detailColumns = report.columns.filter(column => column.key !== columnKey);
 
   return report.rows.map(row => ({
     label: row.label,
     axisLabel: formatAxisLabel(report, row),
     value: Number(row.values[columnKey]),
     formattedValue: formatValue(row.values[columnKey], unit),
+    details: detailColumns
+      .filter(column => row.values[column.key] !== '')
+      .map(column => ({
+        title: column.title,
+        formattedValue: formatValue(row.values[column.key], column.unit),
+      })),
   }));
 }
 

@@ -35,6 +35,25 @@ test('shows the figure of a tapped bar', async () => {
   expect(screen.getByText('Thu, Jan 7 · $0.00')).toBeOnTheScreen();
 });
 
+test('shows the details of a tapped payment method', async () => {
+  renderReports({ params: { type: 'payments' } });
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Cash · $1,200.00' }));
+
+  expect(screen.getByText('21.1%')).toBeOnTheScreen();
+});
+
+test('shows the details of a tapped ranking bar', async () => {
+  renderReports({
+    params: { type: 'categories' },
+    routes: { 'GET /reports/categories': reportFixtures.categories },
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Hair care · $102.00' }));
+
+  expect(screen.getByText('5.9%')).toBeOnTheScreen();
+});
+
 test('summarizes the chart for screen readers', async () => {
   renderReports();
 
