@@ -64,6 +64,12 @@ export function MoreScreen(): ReactElement {
           onPress={() => navigation.navigate('MyEarnings')}
         />
         <ListRow
+          icon="trophy-outline"
+          title="My bonuses"
+          subtitle="Your own goals and awards"
+          onPress={() => navigation.navigate('MyBonuses')}
+        />
+        <ListRow
           leading={<PersonAvatar person={user} />}
           title="Account"
           subtitle={user.name}

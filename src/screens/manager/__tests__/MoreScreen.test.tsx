@@ -7,6 +7,7 @@ test.each([
   ['Sales', 'Sales'],
   ['Store settings', 'StoreSettings'],
   ['My earnings', 'MyEarnings'],
+  ['My bonuses', 'MyBonuses'],
   ['Account', 'Account'],
 ])('the %s row opens the %s route', async (title, name) => {
   const { openedRoutes } = renderScreen(<MoreScreen />, { role: 'manager' });
