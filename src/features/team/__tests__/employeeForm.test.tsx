@@ -130,6 +130,16 @@ describe('an existing employee', () => {
     ]);
   });
 
+  test('gets a warning that a backdated move recalculates pay', async () => {
+    renderForm(maya.id);
+    await chooseSalaryGroup(/Front desk/);
+    await pressButton(/^Applies from/);
+
+    await fillFields({ 'Applies from picker': '2026-12-28' });
+
+    expect(screen.getByText(/^Pay since that day will be recalculated/)).toBeOnTheScreen();
+  });
+
   test('leaves their group from today by default', async () => {
     const { getPatchBodies } = renderForm(maya.id);
     await chooseSalaryGroup('No group');

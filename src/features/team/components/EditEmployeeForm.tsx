@@ -9,6 +9,7 @@ import { employeeFormSchema, getEmployeeChanges } from '../employeeForm.schema';
 import type { Employee, SalaryGroup } from '../team.service';
 import { EMPLOYEE_ERROR_MESSAGES, useUpdateEmployee } from '../useEmployees';
 import { ActivationControl } from './ActivationControl';
+import { BackdatedChangeNotice } from './BackdatedChangeNotice';
 import { EmployeeContact } from './EmployeeContact';
 import { IdentityFields, RoleField, SalaryGroupField } from './EmployeeFields';
 import { EmployeeSummary } from './EmployeeSummary';
@@ -57,16 +58,19 @@ export function EditEmployeeForm({
         )}
         <SalaryGroupField groups={groups} />
         {salaryGroupId !== (initial.salaryGroupId ?? '') && (
-          <FormDateField
-            control={form.control}
-            name="effectiveDate"
-            label="Applies from"
-            hint={
-              initial.salaryGroupId
-                ? 'Pay for earlier days stays as it is.'
-                : 'If this is their first salary group, it also covers all earlier days.'
-            }
-          />
+          <>
+            <FormDateField
+              control={form.control}
+              name="effectiveDate"
+              label="Applies from"
+              hint={
+                initial.salaryGroupId
+                  ? 'Pay for earlier days stays as it is.'
+                  : 'If this is their first salary group, it also covers all earlier days.'
+              }
+            />
+            <BackdatedChangeNotice effectiveDate={form.watch('effectiveDate')} />
+          </>
         )}
         <UpcomingAssignment employee={employee} />
         <EmployeeContact employee={employee} />

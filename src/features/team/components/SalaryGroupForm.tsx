@@ -20,6 +20,7 @@ import {
 } from '../salaryGroupForm.schema';
 import type { SalaryGroup } from '../team.service';
 import { useCreateSalaryGroup, useUpdateSalaryGroup } from '../useSalaryGroups';
+import { BackdatedChangeNotice } from './BackdatedChangeNotice';
 import { RateHistory } from './RateHistory';
 
 const MIN_FIELD_WIDTH = 130;
@@ -77,12 +78,7 @@ export function SalaryGroupForm({ group, queries }: SalaryGroupFormProps): React
             label="Applies from"
             hint="New rates start on this day for everyone in the group. Pay for earlier days stays as it is."
           />
-          {form.watch('effectiveDate') < today && (
-            <Notice
-              tone="warning"
-              message="Pay since that day will be recalculated. If a pay period is already closed, the difference is added to the current one."
-            />
-          )}
+          <BackdatedChangeNotice effectiveDate={form.watch('effectiveDate')} />
           <RateHistory group={group} />
         </>
       ) : (
