@@ -123,6 +123,16 @@ test.each([
   expect(openedRoutes).toEqual([expectedRoute]);
 });
 
+test('a closed period reports a missing rate in the past tense', async () => {
+  await renderPreviousPeriod({
+    ...ended,
+    isFinal: true,
+    rows: [{ ...mayaPay, isRateMissing: true }],
+  });
+
+  expect(await screen.findByText('Maya Chen had no salary group')).toBeOnTheScreen();
+});
+
 test('confirming closes the period on screen', async () => {
   const { getRequests } = await renderPreviousPeriod(ended);
 

@@ -34,7 +34,7 @@ export function PayrollFlags({ payroll }: { payroll: Payroll }): ReactElement | 
       id: `rate-${person.id}`,
       icon: 'cash-remove',
       title: 'Pay rate not set',
-      subtitle: `${person.name} needs a salary group`,
+      subtitle: `${person.name} ${payroll.isFinal ? 'had no' : 'needs a'} salary group`,
       onPress: () => navigation.navigate('EmployeeForm', { employeeId: person.id }),
     }));
   const overtimeFlags = rows.flatMap(({ person, overtimeWeeks }) =>
