@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import {
   expect,
   getSystemNotification,
+  getButton,
   goOffline,
   openDeepLink,
   openTab,
@@ -36,10 +37,6 @@ function createOvernightEntry(store, employee) {
     store.getTimestamp('09:00', PAST_DAY_OFFSET),
     store.getTimestamp('08:00', PAST_DAY_OFFSET + 1),
   );
-}
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 async function openPayroll(page, store) {

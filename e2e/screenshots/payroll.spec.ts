@@ -1,6 +1,7 @@
 import {
   expect,
   failRequests,
+  getButton,
   getSalonAccount,
   goOffline,
   holdRequests,
@@ -10,10 +11,6 @@ import {
   test,
 } from '../harness';
 import { pickValue } from '../harness/schedule';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function stepBack(page) {
   await getButton(page, 'Previous pay period').click();
@@ -130,4 +127,12 @@ test('Long name, large amounts and every flag', async ({ page, store, capture })
   await getButton(page, 'Back').click();
   await getButton(page, 'Close pay period').click();
   await capture('close-confirmation');
+});
+
+test('Payroll fails to load', async ({ page, store, capture }) => {
+  await failRequests(page, '/payroll');
+  await signIn(page, store.manager);
+  await openDeepLink(page, 'salonside://payroll');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await capture('error');
 });

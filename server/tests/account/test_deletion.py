@@ -25,7 +25,7 @@ def find_values(database, values):
 
 
 @pytest.fixture
-async def leaver(salon):
+async def employee_with_history(salon):
     group = await salon.create_salary_group()
     person = await salon.create_employee("Leah Voss", group=group)
     await create_history(salon, person)
@@ -62,18 +62,18 @@ async def test_database_keeps_no_personal_value(salon, database, role):
         "SELECT FROM shifts WHERE user_id = %s",
     ],
 )
-async def test_deletion_removes_what_is_personal_or_planned(leaver, database, query):
-    assert database.execute(query, [leaver.id]).rowcount > 0
+async def test_deletion_removes_what_is_personal_or_planned(employee_with_history, database, query):
+    assert database.execute(query, [employee_with_history.id]).rowcount > 0
 
-    await leaver.client.delete("/me")
+    await employee_with_history.client.delete("/me")
 
-    assert database.execute(query, [leaver.id]).rowcount == 0
+    assert database.execute(query, [employee_with_history.id]).rowcount == 0
 
 
-async def test_pay_stays_under_a_label(manager, leaver):
+async def test_pay_stays_under_a_label(manager, employee_with_history):
     [expected] = (await get_payroll(manager))["rows"]
 
-    await leaver.client.delete("/me")
+    await employee_with_history.client.delete("/me")
 
     [row] = (await get_payroll(manager))["rows"]
     assert (row["person"]["name"], row["estimatedPay"]) == (
