@@ -8,7 +8,7 @@ function EditRuleScreen({ ruleId }: { ruleId: string }): ReactElement {
   const ruleDetail = useRuleDetail(ruleId);
 
   return ruleDetail.data ? (
-    <BonusRuleForm rule={ruleDetail.data.rule} />
+    <BonusRuleForm rule={ruleDetail.data.rule} queries={[ruleDetail]} />
   ) : (
     <FormPlaceholder query={ruleDetail} notFoundMessage="This bonus was deleted." />
   );

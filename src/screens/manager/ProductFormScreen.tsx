@@ -15,5 +15,11 @@ export function ProductFormScreen(): ReactElement {
       <FormPlaceholder query={products} notFoundMessage="This product isn’t in your catalog." />
     );
   }
-  return <ProductForm product={product} categories={listCategories(products.data ?? [])} />;
+  return (
+    <ProductForm
+      product={product}
+      categories={listCategories(products.data ?? [])}
+      queries={[products]}
+    />
+  );
 }

@@ -57,6 +57,7 @@ export function TimecardsScreen(): ReactElement {
           <WriteIconButton
             icon="plus"
             label="Add timecard"
+            variant="primary"
             disabled={!list}
             onPress={() => setIsAdding(true)}
           />

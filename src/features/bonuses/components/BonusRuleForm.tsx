@@ -3,7 +3,7 @@ import { Controller, useWatch } from 'react-hook-form';
 
 import { useSession } from '../../../stores/session.store';
 import { EqualColumns, Notice } from '../../../ui';
-import { useFormatters } from '../../common';
+import { useFormatters, type ScreenQuery } from '../../common';
 import {
   FormAmountField,
   FormDateField,
@@ -30,8 +30,13 @@ const METRIC_HINTS: Record<BonusMetric, string> = {
   serviceCount: 'The number of services sold, whatever their price.',
 };
 
-/** Creates a rule unless `rule` is given. */
-export function BonusRuleForm({ rule }: { rule?: BonusRule }): ReactElement {
+interface BonusRuleFormProps {
+  /** Undefined creates a rule. */
+  rule?: BonusRule;
+  queries?: ScreenQuery[];
+}
+
+export function BonusRuleForm({ rule, queries }: BonusRuleFormProps): ReactElement {
   const { store, today } = useSession();
   const { formatDate } = useFormatters();
   const save = useSaveRule(rule?.id);
@@ -46,6 +51,7 @@ export function BonusRuleForm({ rule }: { rule?: BonusRule }): ReactElement {
   return (
     <FormScreen
       form={form}
+      queries={queries}
       title={rule ? 'Edit bonus' : 'New bonus'}
       submitLabel={rule ? 'Save changes' : 'Create bonus'}
       offlineMessage="Reconnect to save"

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { createId } from '../../../core/api';
 import { EqualColumns, RowGroup, Stack, Text } from '../../../ui';
+import type { ScreenQuery } from '../../common';
 import {
   FormAmountField,
   FormIntegerField,
@@ -25,9 +26,10 @@ interface ProductFormProps {
   /** Undefined adds a product. */
   product: Product | undefined;
   categories: string[];
+  queries: ScreenQuery[];
 }
 
-export function ProductForm({ product, categories }: ProductFormProps): ReactElement {
+export function ProductForm({ product, categories, queries }: ProductFormProps): ReactElement {
   const [newProductId] = useState(createId);
   const save = useSaveProduct(product?.id ?? newProductId);
   const form = useProductForm(product);
@@ -38,6 +40,7 @@ export function ProductForm({ product, categories }: ProductFormProps): ReactEle
   return (
     <FormScreen
       form={form}
+      queries={queries}
       title={product ? 'Edit product' : 'New product'}
       submitLabel={product ? 'Save changes' : 'Add product'}
       offlineMessage="Reconnect to save"
