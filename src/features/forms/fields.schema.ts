@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { formatPercent, groupThousands } from '../../core/format';
 import { parseDecimal } from './parseDecimal';
 
-// The server's limits for a name, a percentage and an amount.
+// The server's limits for a reason, a name, a percentage and an amount.
+export const MAX_REASON_LENGTH = 200;
 const PERCENT_FRACTION_DIGITS = 4;
 const DEFAULT_MAX_TEXT_LENGTH = 80;
 const DEFAULT_MAX_AMOUNT = 9_999_999.99;

@@ -8,11 +8,11 @@ import {
   createIntegerSchema,
   createOptionalAmountSchema,
   createRequiredTextSchema,
+  MAX_REASON_LENGTH,
 } from '../forms';
 import type { Receipt } from './receipts.types';
 
 // The server's limits.
-export const MAX_REASON_LENGTH = 200;
 const MAX_QTY = 999;
 
 const reasonSchema = createRequiredTextSchema('Enter a reason', MAX_REASON_LENGTH);

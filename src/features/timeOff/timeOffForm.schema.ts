@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
-import { createOptionalTextSchema } from '../forms';
-
-export const MAX_REASON_LENGTH = 200;
+import { createOptionalTextSchema, MAX_REASON_LENGTH } from '../forms';
 
 /** `today` is the store's date. */
 export function createTimeOffFormSchema(today: string) {

@@ -1,11 +1,9 @@
 import { z } from 'zod';
 
 import { getTimePart } from '../../core/format';
-import { createRequiredTextSchema } from '../forms';
+import { createRequiredTextSchema, MAX_REASON_LENGTH } from '../forms';
 import type { Timecard } from './timecards.service';
 import { isFlagged, isOnTheClock } from './timecardText';
-
-export const MAX_REASON_LENGTH = 200;
 
 const MINUTES_PER_DAY = 24 * 60;
 

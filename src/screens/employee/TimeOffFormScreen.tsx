@@ -10,13 +10,11 @@ import {
   FormSegmentedField,
   FormTextField,
   FormTimeField,
+  MAX_REASON_LENGTH,
   useZodForm,
 } from '../../features/forms';
 import { ShiftOverlapNotice } from '../../features/timeOff/components/ShiftOverlapNotice';
-import {
-  createTimeOffFormSchema,
-  MAX_REASON_LENGTH,
-} from '../../features/timeOff/timeOffForm.schema';
+import { createTimeOffFormSchema } from '../../features/timeOff/timeOffForm.schema';
 import { useRequestTimeOff } from '../../features/timeOff/useTimeOff';
 import { useSession } from '../../stores/session.store';
 import { EqualColumns } from '../../ui';

@@ -8,10 +8,11 @@ import {
   FormScreen,
   FormSelectField,
   FormTextField,
+  MAX_REASON_LENGTH,
   useZodForm,
 } from '../../forms';
 import { useEmployees } from '../../team/useEmployees';
-import { createEditFormSchema, getEditFormValues, MAX_REASON_LENGTH } from '../receiptForms.schema';
+import { createEditFormSchema, getEditFormValues } from '../receiptForms.schema';
 import { EDIT_ERROR_MESSAGES } from '../receiptLabels';
 import type { Receipt } from '../receipts.types';
 import { useEditPreview } from '../useEditPreview';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Notice, Text } from '../../../ui';
 import { useFormatters } from '../../common';
-import { FormSheet, FormTextField, useZodForm } from '../../forms';
-import { MAX_REASON_LENGTH, voidFormSchema } from '../receiptForms.schema';
+import { FormSheet, FormTextField, MAX_REASON_LENGTH, useZodForm } from '../../forms';
+import { voidFormSchema } from '../receiptForms.schema';
 import type { Receipt } from '../receipts.types';
 import { useVoidReceipt } from '../useReceiptWrites';
 

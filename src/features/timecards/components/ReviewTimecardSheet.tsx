@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { formatDuration } from '../../../core/format';
-import { FormSheet, FormTextField, useZodForm } from '../../forms';
-import { MAX_REASON_LENGTH, reviewFormSchema } from '../timecardForms.schema';
+import { FormSheet, FormTextField, MAX_REASON_LENGTH, useZodForm } from '../../forms';
+import { reviewFormSchema } from '../timecardForms.schema';
 import type { ReviewAction, Timecard } from '../timecards.service';
 import { TIMECARD_ERROR_MESSAGES, useReviewTimecard } from '../useTimecards';
 

@@ -5,8 +5,8 @@ import { addDays } from '../../../core/format';
 import { useSession } from '../../../stores/session.store';
 import { EqualColumns, Notice } from '../../../ui';
 import { useFormatters } from '../../common';
-import { FormDateField, FormTextField, FormTimeField } from '../../forms';
-import { MAX_REASON_LENGTH, type TimecardFormValues } from '../timecardForms.schema';
+import { FormDateField, FormTextField, FormTimeField, MAX_REASON_LENGTH } from '../../forms';
+import type { TimecardFormValues } from '../timecardForms.schema';
 
 interface TimecardFieldsProps {
   control: Control<TimecardFormValues, unknown, TimecardFormValues>;
