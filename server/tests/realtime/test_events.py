@@ -3,6 +3,7 @@ import asyncio
 from websockets.asyncio.client import connect
 
 from salonside.realtime import routes
+from tests.support.schedule import create_time_off, post_decision
 from tests.support.sockets import EventSocket, connect_event_socket
 
 
@@ -18,6 +19,28 @@ async def test_manager_receives_the_id_of_a_changed_record(salon, manager, open_
         events = await socket.receive_until("product.updated")
 
     assert events[-1] == {"type": "product.updated", "id": product["id"]}
+
+
+async def test_manager_receives_an_under_minimum_sale(salon, manager, employee, open_socket):
+    product = await salon.create_product(price="100.00", min_price="80.00")
+
+    async with open_socket(manager) as socket:
+        receipt = await salon.create_receipt(employee, product, unit_price="70.00")
+
+        events = await socket.receive_until("approval.created")
+
+    assert events[-1] == {"type": "approval.created", "id": receipt["approvals"][0]["id"]}
+
+
+async def test_employee_receives_the_answer_to_their_time_off(manager, employee, open_socket):
+    request = await create_time_off(employee)
+
+    async with open_socket(employee) as socket:
+        await post_decision(manager, request)
+
+        events = await socket.receive_until("timeoff.answered")
+
+    assert events[-1] == {"type": "timeoff.answered", "id": request["id"]}
 
 
 async def test_employee_does_not_receive_manager_events(salon, employee, open_socket):

@@ -48,6 +48,23 @@ async def test_void_needs_a_reason(manager, receipt):
     assert list((await post_void(manager, receipt, "  ")).json()["fields"]) == ["reason"]
 
 
+async def test_edit_records_its_time(manager, receipt, travel_to):
+    assert receipt["editedAt"] is None
+    travel_to("2027-01-09 10:30")
+
+    edited = read_json(await put_edit(manager, receipt, payments=pay_by_card("40.00", tip="5.00")))
+
+    assert edited["editedAt"].startswith("2027-01-09T10:30")
+
+
+@pytest.mark.parametrize("method", ["cash", "giftCard", "other"])
+async def test_edit_changes_the_payment_method(manager, receipt, method):
+    await put_edit(manager, receipt, payments=[{"method": method, "amount": "40.00"}])
+
+    [payment] = (await get_receipt(manager, receipt))["payments"]
+    assert payment["method"] == method
+
+
 async def test_voided_receipt_cannot_be_edited(manager, receipt):
     voided = read_json(await post_void(manager, receipt))
 
