@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
   expect,
+  getButton,
   getSystemNotification,
   goOffline,
   createTestStore,
@@ -32,10 +33,6 @@ function createSecondManager(store: TestStore): Promise<TestUser> {
 async function openApprovals(page: Page, manager: TestUser): Promise<void> {
   await signIn(page, manager);
   await openTab(page, 'Approvals');
-}
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 test('acceptance check 5: the notification of an under-minimum sale opens it, and Approve completes it', async ({

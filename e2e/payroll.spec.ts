@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import {
   expect,
+  getButton,
   getSystemNotification,
   getButton,
   goOffline,

@@ -4,6 +4,7 @@ import type { ResponseBody } from '../src/core/api';
 import {
   createEmailAddress,
   expect,
+  getButton,
   goOffline,
   openDeepLink,
   openTab,
@@ -40,10 +41,6 @@ async function getShampooStock(store: TestStore) {
 async function openReceipt(page: Page, user: TestUser, receiptId: string) {
   await signIn(page, user);
   await openDeepLink(page, `salonside://receipts/${receiptId}`);
-}
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 test('a link to a colleague’s receipt is denied', async ({ page, store }) => {

@@ -17,7 +17,7 @@ async function selectPeriod(page, name) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 }
 
-async function stepBack(page) {
+async function openPreviousPeriod(page) {
   await page.getByRole('button', { name: /^Previous / }).click();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 }
@@ -49,8 +49,8 @@ test('Dashboard and breakdown', async ({ page, capture }) => {
 test('Closed pay period', async ({ page, capture }) => {
   await signIn(page, getSalonAccount('maya'));
   await selectPeriod(page, 'Pay period');
-  await stepBack(page);
-  await stepBack(page);
+  await openPreviousPeriod(page);
+  await openPreviousPeriod(page);
   await expect(page.getByText('Final pay')).toBeVisible();
   await capture('dashboard-final');
 

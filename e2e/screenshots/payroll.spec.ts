@@ -12,7 +12,7 @@ import {
 } from '../harness';
 import { pickValue } from '../harness/schedule';
 
-async function stepBack(page) {
+async function openPreviousPeriod(page) {
   await getButton(page, 'Previous pay period').click();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 }
@@ -27,10 +27,10 @@ test('Payroll', async ({ page, capture }) => {
   await expect(page.getByText('Previous period is still open')).toBeVisible();
   await capture('current', { includeTall: true });
 
-  await stepBack(page);
+  await openPreviousPeriod(page);
   await capture('blocked');
 
-  await stepBack(page);
+  await openPreviousPeriod(page);
   await capture('final');
 
   await goOffline(page);
@@ -40,7 +40,7 @@ test('Payroll', async ({ page, capture }) => {
 test('Timecards', async ({ page, capture }) => {
   await signIn(page, getSalonAccount('dana'));
   await openDeepLink(page, 'salonside://timecards');
-  await stepBack(page);
+  await openPreviousPeriod(page);
   await capture('timecards-everyone');
 
   await page.getByRole('button', { name: /Needs review/ }).click();
@@ -53,7 +53,7 @@ test('Timecards', async ({ page, capture }) => {
 test('An employee’s timecards', async ({ page, capture }) => {
   await signIn(page, getSalonAccount('maya'));
   await openDeepLink(page, 'salonside://timecards');
-  await stepBack(page);
+  await openPreviousPeriod(page);
   await capture('timecards-own');
 });
 
@@ -77,7 +77,7 @@ test('Loading, empty and error', async ({ page, store, capture }) => {
 
   await page.keyboard.press('Escape');
   await failRequests(page, '/timecards');
-  await stepBack(page);
+  await openPreviousPeriod(page);
   await capture('timecards-error');
 });
 

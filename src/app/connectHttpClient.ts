@@ -1,6 +1,6 @@
 import { configureHttpClient } from '../core/api/httpClient';
 import type { Services } from '../core/platform';
-import { endRevokedSession, forgetAccount } from '../features/auth/session';
+import { endRevokedSession, endDeletedAccountSession } from '../features/auth/session';
 import { setIsServerReachable } from '../stores/connectivity.store';
 import { getSession } from '../stores/session.store';
 
@@ -9,7 +9,7 @@ export function connectHttpClient(services: Services): void {
     baseUrl: services.apiUrl,
     getToken: () => getSession()?.token,
     onUnauthorized: ({ code }) =>
-      code === 'account_deleted' ? forgetAccount(services) : endRevokedSession(services),
+      code === 'account_deleted' ? endDeletedAccountSession(services) : endRevokedSession(services),
     onReachabilityChange: setIsServerReachable,
   });
 }

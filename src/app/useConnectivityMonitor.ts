@@ -12,15 +12,15 @@ const MAX_POLL_DELAY_MS = 10_000;
 function pollServer(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function poll(failureCount: number): void {
+  function scheduleHealthCheck(failureCount: number): void {
     checkServer();
     timer = setTimeout(
-      () => poll(failureCount + 1),
+      () => scheduleHealthCheck(failureCount + 1),
       getBackoffDelay(failureCount, MAX_POLL_DELAY_MS),
     );
   }
 
-  poll(0);
+  scheduleHealthCheck(0);
   return () => clearTimeout(timer);
 }
 

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { checkServer } from '../core/api';
 import { invalidateOnEvents, openEventSocket, serverEvents } from '../core/realtime';
 import { useServices } from '../core/services';
-import { endRevokedSession, forgetAccount } from '../features/auth/session';
+import { endRevokedSession, endDeletedAccountSession } from '../features/auth/session';
 import { useIsForeground } from '../features/common/useIsForeground';
 import { selectIsOnline, useConnectivityStore, useIsOnline } from '../stores/connectivity.store';
 import { useSession } from '../stores/session.store';
@@ -29,7 +29,7 @@ export function useLiveUpdates(): void {
       onEvent: serverEvents.emit,
       onDisconnect: checkServer,
       onSessionRevoked: () => endRevokedSession(services),
-      onAccountDeleted: () => forgetAccount(services),
+      onAccountDeleted: () => endDeletedAccountSession(services),
     });
   }, [services, token, isForeground, isOnline]);
 

@@ -23,7 +23,7 @@ class RandomSalon:
         """Close the period of 21 December halfway, so that later changes become adjustments."""
         await self.set_up()
         actions = [self.ring_sale] * 6 + [self.add_punch] * 3
-        actions += [self.edit_sale, self.void_sale, self.correct_punch, self.give_raise]
+        actions += [self.edit_sale, self.void_sale, self.correct_punch, self.change_rates]
         await self.ring_sale()
         await self.add_punch()
         for step in range(step_count):
@@ -116,7 +116,7 @@ class RandomSalon:
         entry = self.random.choice(list(self.entries.values()))
         read_json(await put_timecard(self.manager, entry, f"15:{self.random.randint(0, 59):02}"))
 
-    async def give_raise(self):
+    async def change_rates(self):
         group, rates = self.random.choice(self.groups), self.choose_rates()
         body = {"hourlyRate": rates["hourly_rate"], "commissionPct": rates["commission_pct"]}
         body["effectiveDate"] = self.random.choice(DAYS)

@@ -87,7 +87,7 @@ export async function endRevokedSession(services: Services): Promise<void> {
 }
 
 /** Ends a deleted account's session and removes its name from the sign-in screen. */
-export async function forgetAccount(services: Services): Promise<void> {
+export async function endDeletedAccountSession(services: Services): Promise<void> {
   await writeRecord(services.keyValueStorage, 'rememberedLogin.v1', null).catch(() => undefined);
   runSignOutCleanups();
   showToast('info', 'Your account has been deleted');

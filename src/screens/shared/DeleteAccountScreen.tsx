@@ -4,7 +4,7 @@ import { useServices } from '../../core/services';
 import { deletionFormSchema } from '../../features/account/accountForms.schema';
 import { DeletionSummary } from '../../features/account/components/DeletionSummary';
 import { ACCOUNT_ERROR_MESSAGES, useDeleteAccount } from '../../features/account/useAccount';
-import { forgetAccount } from '../../features/auth/session';
+import { endDeletedAccountSession } from '../../features/auth/session';
 import { FormScreen, FormTextField, useZodForm } from '../../features/forms';
 
 export function DeleteAccountScreen(): ReactElement {
@@ -20,7 +20,7 @@ export function DeleteAccountScreen(): ReactElement {
       offlineMessage="Reconnect to delete your account"
       errorMessages={ACCOUNT_ERROR_MESSAGES}
       onSubmit={() => deletion.mutateAsync()}
-      onSuccess={() => forgetAccount(services)}
+      onSuccess={() => endDeletedAccountSession(services)}
     >
       <DeletionSummary />
       <FormTextField

@@ -141,7 +141,7 @@ def _describe_own_shifts(
 def _describe_day_shifts(
     context: AnswerContext, query: Query, shifts: list[Shift], period: Phrase
 ) -> tuple[Phrase, list[AnswerRow]]:
-    names = _list_names(context, shifts)
+    names = context.list_names(shifts)
     present, past = ("is", "was") if len(names) == 1 else ("are", "were")
     phrase = compose_phrase(
         "{} {} scheduled {}: {}.",
@@ -165,12 +165,12 @@ def _describe_range_shifts(
         period,
         select_tense(context, query, "has", "had"),
         emphasize_phrase(pluralize(len(shifts), "shift")),
-        _format_person_count(len(_list_names(context, shifts))),
+        _format_person_count(len(context.list_names(shifts))),
         describe_duration(sum(map(get_duration_minutes, shifts))),
     )
     rows = []
     for day, day_shifts in groupby(shifts, key=lambda shift: shift.date):
-        names = _list_names(context, list(day_shifts))
+        names = context.list_names(day_shifts)
         label, value = describe_day(day, context.today).text, _format_person_count(len(names))
         rows.append(AnswerRow(label=label, detail=describe_names(names, 6).text, value=value))
     return phrase, rows
@@ -192,10 +192,6 @@ def _describe_ranking(
     result = compose_phrase("{} the {} scheduled hours {}", verb, superlative, period)
     phrase = describe_leaders(entries, result, describe_duration(int(entries[0].figure)))
     return phrase, build_bar_rows(entries, lambda minutes: describe_duration(int(minutes)))
-
-
-def _list_names(context: AnswerContext, shifts: list[Shift]) -> list[str]:
-    return [context.get_name(key) for key in dict.fromkeys(shift.user_id for shift in shifts)]
 
 
 def _format_person_count(count: int) -> str:

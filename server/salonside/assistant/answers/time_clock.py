@@ -39,7 +39,7 @@ async def answer_missed_clock_outs(context: AnswerContext, query: Query) -> Answ
     ]
     period = context.describe_period(date_range) if date_range else "right now"
     if entries:
-        names = _list_names(context, entries)
+        names = context.list_names(entries)
         phrase = compose_phrase(
             "{} {} {} to check for a missed clock-out {}.",
             describe_names(names),
@@ -61,8 +61,8 @@ async def answer_clock_ins(context: AnswerContext, query: Query) -> Answer:
     date_range = get_date_range(query)
     entries = await list_entries(context.session, context.store, date_range, query.employee_id)
     period = context.describe_period(date_range)
-    names = _list_names(context, entries)
-    open_names = _list_names(context, [entry for entry in entries if entry.clock_out is None])
+    names = context.list_names(entries)
+    open_names = context.list_names([entry for entry in entries if entry.clock_out is None])
 
     if not entries:
         subject = "{} has no clock-in {}." if query.employee else "{} clocked in {}."
@@ -92,10 +92,6 @@ def _describe_entry(context: AnswerContext, entry: TimeClockEntry) -> Phrase:
     name = emphasize_phrase(context.get_name(entry.user_id))
     start = emphasize_phrase(describe_time(clock_in))
     return compose_phrase("{} clocked in at {} {} and {}.", name, start, period, ending)
-
-
-def _list_names(context: AnswerContext, entries: list[TimeClockEntry]) -> list[str]:
-    return [context.get_name(key) for key in dict.fromkeys(entry.user_id for entry in entries)]
 
 
 def _build_entry_rows(context: AnswerContext, entries: list[TimeClockEntry]) -> list[AnswerRow]:
