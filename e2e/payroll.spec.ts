@@ -4,7 +4,6 @@ import {
   expect,
   getButton,
   getSystemNotification,
-  getButton,
   goOffline,
   openDeepLink,
   openTab,
