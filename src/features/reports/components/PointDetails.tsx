@@ -23,5 +23,5 @@ export function PointDetails({ point }: { point: ChartPoint }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figure: { minWidth: '31%' },
+  figure: { minWidth: 92 },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { colors, Inline, radii, sizes, Stack, Text, Touchable } from '../../../ui';
@@ -56,10 +56,9 @@ export function ShareChart({
               />
             ))}
           </Svg>
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPressIn={selectSegment}
+          <View
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={selectSegment}
             style={StyleSheet.absoluteFill}
           />
         </View>
