@@ -32,6 +32,18 @@ def allow_own_rows(privileges: str, user_column: str = "user_id") -> Access:
     return Access(privileges, f"{user_column} = {USER_ID}")
 
 
+def declare_store_dependency(table: str, user_column: str) -> None:
+    """Tell the planner that a user implies a store.
+
+    Every policy adds a store condition. Taken as independent of the user's, it shrinks the row
+    estimate until sorting all of a person's rows looks cheaper than reading one page in order.
+    """
+    op.execute(
+        f"CREATE STATISTICS {table}_store_dependency (dependencies)"
+        f" ON {user_column}, store_id FROM {table}"
+    )
+
+
 def protect_table(
     table: str,
     *,

@@ -10,6 +10,7 @@ from migrations.row_security import (
     READ_WRITE,
     Access,
     allow_own_rows,
+    declare_store_dependency,
     protect_table,
 )
 
@@ -309,6 +310,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("receipt_id", "body_hash"),
     )
 
+    declare_store_dependency("receipts", "employee_id")
     protect_table(
         "receipts",
         manager=Access("SELECT, INSERT, UPDATE"),

@@ -8,6 +8,7 @@ from migrations.row_security import (
     READ_WRITE,
     Access,
     allow_own_rows,
+    declare_store_dependency,
     protect_table,
 )
 
@@ -134,6 +135,7 @@ def upgrade() -> None:
     )
     op.create_index("device_tokens_user_id_idx", "device_tokens", ["user_id"])
 
+    declare_store_dependency("notifications", "user_id")
     protect_table(
         "notifications",
         manager=allow_own_rows("SELECT, UPDATE (read_at)"),

@@ -87,7 +87,9 @@ def _build_statement(currency: str, filter_names: tuple[str, ...], has_cursor: b
             col(User.photo_id),
             build_commission_column(currency).label("commission"),
         )
-        .join_from(Receipt, User)
+        # Every receipt has a user, but with an inner join PostgreSQL expects too few rows, and
+        # sorts the store's whole history instead of reading the first page from the index.
+        .outerjoin_from(Receipt, User)
         .outerjoin(RATES, IS_RATE_OF_RECEIPT)
         .where(*(_FILTERS[name] for name in filter_names))
     )
