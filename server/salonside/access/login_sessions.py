@@ -13,6 +13,7 @@ from sqlmodel.sql.expression import Select
 
 from salonside.access.caller import Caller
 from salonside.core.clock import get_current_time
+from salonside.core.database import fetch_rows
 from salonside.core.errors import UnauthorizedError
 from salonside.core.events import Audience, EventType, publish_event
 from salonside.core.row_security import (
@@ -22,7 +23,7 @@ from salonside.core.row_security import (
     run_as_owner,
 )
 from salonside.core.settings import Settings
-from salonside.models.stores import Store
+from salonside.models.stores import Store, build_store_profile
 from salonside.models.users import LoginSession, Role, User
 
 SESSION_LIFETIME = timedelta(days=365)
@@ -34,7 +35,7 @@ _DATABASE_ROLE = case(
 # Applying the caller's scope in the same statement saves every request a round trip.
 _SCOPE_COLUMNS = build_scope_columns(_DATABASE_ROLE, col(Store.id), col(User.id))
 _SELECT_CALLER: Select[Any] = (
-    Select(col(User.id), col(User.role), Store, *_SCOPE_COLUMNS)
+    Select(col(User.id).label("user_id"), col(User.role), Store, *_SCOPE_COLUMNS)
     .select_from(LoginSession)
     .join(User, col(User.id) == LoginSession.user_id)
     .join(Store, col(Store.id) == User.store_id)
@@ -75,16 +76,16 @@ def _decode_token(token: str, signing_key: bytes) -> tuple[UUID, UUID]:
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Caller:
     """Return the caller that `token` names, and restrict `session` to that caller's rows."""
-    login_session_id, token_user_id = _decode_token(token, settings.token_signing_key)
+    login_session_id, user_id = _decode_token(token, settings.token_signing_key)
     parameters = {"login_session_id": login_session_id, "now": get_current_time()}
-    row = (await session.exec(_SELECT_CALLER, params=parameters)).first()
-    if row is None:
-        select_deleted_at = select(User.deleted_at).where(User.id == token_user_id)
+    rows = await fetch_rows(session, _SELECT_CALLER, parameters)
+    if not rows:
+        select_deleted_at = select(User.deleted_at).where(User.id == user_id)
         if (await session.exec(select_deleted_at)).first():
             raise AccountDeletedError("The account was deleted")
         raise UnauthorizedError("The session was revoked or has expired")
-    user_id, role, store, *_ = row
-    caller = Caller(user_id, role, login_session_id, store.to_profile())
+    row = rows[0]
+    caller = Caller(row.user_id, row.role, login_session_id, build_store_profile(row))
     record_scope(session, caller.access_scope)
     return caller
 

@@ -10,6 +10,7 @@ from sqlalchemy import URL, Executable, Row, func, make_url
 from sqlalchemy.exc import DBAPIError, IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlalchemy.orm import Session
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -74,9 +75,12 @@ async def fetch_rows(
     session: AsyncSession, statement: Executable, parameters: Mapping[str, object] | None = None
 ) -> Sequence[Row[Any]]:
     """Run a SQLAlchemy select of plain columns, which `session.exec` types only up to four."""
-    await session.flush()
-    connection = await session.connection()
-    return (await connection.execute(statement, parameters)).all()
+
+    def execute_statement(sync_session: Session) -> Sequence[Row[Any]]:
+        sync_session.flush()
+        return sync_session.connection().execute(statement, parameters).all()
+
+    return await session.run_sync(execute_statement)
 
 
 def describe_outage(error: Exception) -> str:

@@ -1,8 +1,10 @@
 from datetime import date, datetime
 from decimal import Decimal
+from typing import Any
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import Row
 from sqlmodel import CheckConstraint, Field, SQLModel
 
 from salonside.core.clock import get_current_time
@@ -30,17 +32,20 @@ class Store(SQLModel, table=True):
     created_at: datetime = Field(default_factory=get_current_time)
 
     def to_profile(self) -> StoreProfile:
-        return StoreProfile(
-            id=self.id,
-            code=self.code,
-            name=self.name,
-            zone=ZoneInfo(self.timezone),
-            currency=self.currency,
-            tax_rate=self.tax_rate,
-            calendar=StoreCalendar(
-                self.first_weekday, self.pay_period_type, self.pay_period_anchor
-            ),
-        )
+        return build_store_profile(self)
+
+
+def build_store_profile(store: Store | Row[Any]) -> StoreProfile:
+    """`store` may be a plain row with the table's columns, which loads faster than the model."""
+    return StoreProfile(
+        id=store.id,
+        code=store.code,
+        name=store.name,
+        zone=ZoneInfo(store.timezone),
+        currency=store.currency,
+        tax_rate=store.tax_rate,
+        calendar=StoreCalendar(store.first_weekday, store.pay_period_type, store.pay_period_anchor),
+    )
 
 
 class RegisterKey(SQLModel, table=True):
