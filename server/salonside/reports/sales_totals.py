@@ -74,16 +74,26 @@ class PaymentTotals:
 ALL_LINES = LineFilter()
 
 
-def _add_fields(rows: Iterable[object]) -> list[Any]:
-    return [sum(values) for values in zip(*(vars(row).values() for row in rows), strict=True)]
-
-
 def add_receipt_totals(rows: Iterable[ReceiptTotals]) -> ReceiptTotals:
-    return ReceiptTotals(*_add_fields(rows))
+    parts = list(rows)
+    return ReceiptTotals(
+        receipt_count=sum(part.receipt_count for part in parts),
+        gross_sales=sum((part.gross_sales for part in parts), ZERO),
+        discounts=sum((part.discounts for part in parts), ZERO),
+        tax=sum((part.tax for part in parts), ZERO),
+        tips=sum((part.tips for part in parts), ZERO),
+        cost_of_goods=sum((part.cost_of_goods for part in parts), ZERO),
+    )
 
 
 def add_line_totals(rows: Iterable[LineTotals]) -> LineTotals:
-    return LineTotals(*_add_fields(rows))
+    parts = list(rows)
+    return LineTotals(
+        quantity=sum(part.quantity for part in parts),
+        net_sales=sum((part.net_sales for part in parts), ZERO),
+        discounts=sum((part.discounts for part in parts), ZERO),
+        cost_of_goods=sum((part.cost_of_goods for part in parts), ZERO),
+    )
 
 
 async def sum_receipts_by_day(
@@ -186,7 +196,11 @@ def _match_parts(table: type[ReceiptLine | Payment], scope: SalesScope) -> Colum
 
 
 def _match_lines(line_filter: LineFilter) -> ColumnElement[bool]:
-    conditions = [
-        getattr(ReceiptLine, name) == value for name, value in vars(line_filter).items() if value
-    ]
+    conditions = []
+    if line_filter.product_id:
+        conditions.append(col(ReceiptLine.product_id) == line_filter.product_id)
+    if line_filter.category:
+        conditions.append(col(ReceiptLine.category) == line_filter.category)
+    if line_filter.product_type:
+        conditions.append(col(ReceiptLine.product_type) == line_filter.product_type)
     return and_(True, *conditions)
