@@ -1,6 +1,7 @@
 """The last step of both parsers: fills in defaults and refuses queries that have no answer."""
 
 from salonside.assistant.query import (
+    PAYMENT_METHOD_QUALIFIERS,
     QUALIFIERS_BY_INTENT,
     EntityType,
     Intent,
@@ -35,6 +36,17 @@ _DEFAULT_PERIODS = {
 FUTURE_INTENTS = (Intent.SCHEDULE, Intent.TIME_OFF)
 RANKING_INTENTS = (Intent.TOP_STAFF, Intent.TOP_PRODUCTS)
 INTENTS_WITHOUT_ITEMS = (Intent.HOURS, Intent.PAY, Intent.TIPS, Intent.PAYMENTS, *FUTURE_INTENTS)
+# These change the figure, so a query that cannot apply one is refused. Any other qualifier may be
+# an incidental word, like "low" in "were sales low".
+_BINDING_QUALIFIERS = frozenset(
+    {
+        *PAYMENT_METHOD_QUALIFIERS,
+        Qualifier.TAX,
+        Qualifier.GROSS,
+        Qualifier.BY_DAY,
+        Qualifier.AVERAGE,
+    }
+)
 
 
 def complete_query(query: Query, context: QuestionContext) -> Query:
@@ -86,13 +98,15 @@ def _has_unsupported_filter(query: Query) -> bool:
     """Whether an answer would have to ignore a name or a breakdown that the question has."""
     if query.intent is Intent.COMPARISON and query.metric is None:
         return True
-    if query.intent is Intent.STOCK:
-        return query.employee is not None
-    if Qualifier.BY_DAY in query.qualifiers and query.intent not in (
-        Intent.SALES,
-        Intent.RECEIPT_COUNT,
-        *FUTURE_INTENTS,
-    ):
+    if query.employee is not None and query.intent is Intent.STOCK:
         return True
-
-    return query.item is not None and query.intent in INTENTS_WITHOUT_ITEMS
+    if query.item is not None and query.intent in INTENTS_WITHOUT_ITEMS:
+        return True
+    ignored_qualifiers = set(query.qualifiers).difference(_get_allowed_qualifiers(query))
+    if query.intent in FUTURE_INTENTS:
+        # Shifts and time off are always listed by day.
+        ignored_qualifiers.discard(Qualifier.BY_DAY)
+    if query.metric is Metric.AVERAGE_TICKET or (query.metric is Metric.PROFIT and query.item):
+        # These answers always give an average.
+        ignored_qualifiers.discard(Qualifier.AVERAGE)
+    return not ignored_qualifiers.isdisjoint(_BINDING_QUALIFIERS)

@@ -69,16 +69,23 @@ class Qualifier(StrEnum):
     TAX = auto()
     GROSS = auto()
     BY_DAY = auto()
+    AVERAGE = auto()
+    SHARE = auto()
 
 
-_PAYMENT_METHODS = (Qualifier.CASH, Qualifier.CARD, Qualifier.GIFT_CARD)
+PAYMENT_METHOD_QUALIFIERS = (Qualifier.CASH, Qualifier.CARD, Qualifier.GIFT_CARD)
 _STATUSES = (Qualifier.PENDING, Qualifier.APPROVED, Qualifier.DECLINED)
 
 QUALIFIERS_BY_INTENT: dict[Intent, tuple[Qualifier, ...]] = {
     Intent.SALES: (Qualifier.TAX, Qualifier.GROSS, Qualifier.BY_DAY),
     Intent.RECEIPT_COUNT: (Qualifier.BY_DAY,),
-    Intent.PAYMENTS: _PAYMENT_METHODS,
-    Intent.TIPS: _PAYMENT_METHODS,
+    Intent.TOP_STAFF: (Qualifier.GROSS,),
+    Intent.TOP_PRODUCTS: (Qualifier.GROSS,),
+    Intent.CATEGORIES: (Qualifier.GROSS, Qualifier.SHARE),
+    Intent.PAYMENTS: PAYMENT_METHOD_QUALIFIERS,
+    Intent.TIPS: (*PAYMENT_METHOD_QUALIFIERS, Qualifier.AVERAGE, Qualifier.SHARE),
+    Intent.PAY: (Qualifier.SHARE,),
+    Intent.COMMISSION: (Qualifier.SHARE,),
     Intent.HOURS: (Qualifier.OVERTIME, Qualifier.MISSED_CLOCK_OUT, Qualifier.CLOCKED_IN),
     Intent.STOCK: (Qualifier.LOW_STOCK, Qualifier.OUT_OF_STOCK),
     Intent.SCHEDULE: (Qualifier.PUBLICATION,),

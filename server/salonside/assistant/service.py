@@ -39,10 +39,10 @@ async def answer_question(
         calendar=store.calendar,
         previous_query=await get_previous_query(session, caller),
     )
-    query = await _parse_question(session, settings, body.question, question_context)
+    parsed_query = await _parse_question(session, settings, body.question, question_context)
     try:
         context = AnswerContext(session, store, directory, question_context.today)
-        answer = await create_answer(context, query)
+        query, answer = parsed_query, await create_answer(context, parsed_query)
     except UnsupportedQueryError as error:
         query = Query.create_refusal(RefusalReason.UNSUPPORTED_DATA)
         answer = explain_unsupported_query(error)
@@ -55,7 +55,7 @@ async def answer_question(
         answer=answer.phrase.text,
         query=query.model_dump(mode="json"),
         presentation=answer.to_presentation().model_dump(mode="json"),
-        named_user_ids=_find_named_user_ids(directory, body.question, query, answer),
+        named_user_ids=_find_named_user_ids(directory, body.question, parsed_query, answer),
     )
     return await save_turn(session, turn, asked_at)
 

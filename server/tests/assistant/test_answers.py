@@ -23,6 +23,27 @@ WEEK = "so far this week (Jan 4 – 8)"
             f"Luis Ortega sold 3 Argan Oil {WEEK}, for $90.00.",
         ),
         ("cash tips this week", f"Cash tips are $10.00 {WEEK}. All of it is Luis Ortega’s."),
+        (
+            "Maya's average tip this week",
+            f"Maya Chen’s tips are $25.00 {WEEK}. That’s an average of $12.50 per receipt.",
+        ),
+        (
+            "tip percentage this week",
+            f"Tips are $35.00 {WEEK}. That comes to 12% of net sales.",
+        ),
+        (
+            "what share of sales was retail this week",
+            f"Retail sales are $120.00 {WEEK}, which is 40% of the $300.00 total.",
+        ),
+        (
+            "who had the highest gross sales this week",
+            f"Maya Chen has the highest gross sales {WEEK}: $230.00.",
+        ),
+        (
+            "what did Maya sell this week",
+            f"Haircut is Maya Chen’s top-selling item {WEEK}: $180.00."
+            " That’s out of $210.00 in all.",
+        ),
         ("Maya's hours this week", f"Maya Chen has worked 7h 50m {WEEK}."),
         (
             "who sold the most retail this week",

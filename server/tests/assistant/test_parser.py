@@ -19,6 +19,8 @@ from tests.assistant.sample_store import TODAY, parse_conversation
         ("how much did Tiffany sell today", "unknown_name"),
         ("how much did April sell", "unknown_name"),
         ("how much did she sell", "unknown_name"),
+        ("Guy's hours this week", "unknown_name"),
+        ("tips for Chance", "unknown_name"),
         ("sales on feb 30", "unresolved_date"),
         ("sales a few weeks ago", "unresolved_date"),
         ("sales after 5pm", "unresolved_date"),
@@ -27,6 +29,14 @@ from tests.assistant.sample_store import TODAY, parse_conversation
         ("should i raise prices", "advice"),
         ("how many appointments today", "unsupported_data"),
         ("tips on balayage", "unsupported_data"),
+        ("commission on card sales", "unsupported_data"),
+        ("who collected the most tax", "unsupported_data"),
+        ("average hours per person", "unsupported_data"),
+        ("who worked more than 30 hours", "unsupported_data"),
+        ("who is not scheduled tomorrow", "unsupported_data"),
+        ("who hasnt clocked in today", "unsupported_data"),
+        ("sales for everyone but maya", "unsupported_data"),
+        ("who is the most profitable", "unsupported_data"),
         ("hello", "unrecognized"),
     ],
 )
@@ -80,6 +90,18 @@ def test_baseline_alone_is_compared_with_the_current_period():
 
     assert query.date_range == DateRange(date(2027, 1, 1), date(2027, 1, 31))
     assert query.comparison.baseline_range == DateRange(date(2026, 12, 1), date(2026, 12, 31))
+
+
+def test_day_is_compared_with_the_same_weekday_of_a_week():
+    query = parse_conversation("sales today vs last week")
+
+    assert query.comparison.baseline_range == DateRange(date(2027, 1, 6), date(2027, 1, 6))
+
+
+def test_ranking_follow_up_keeps_the_previous_metric():
+    query = parse_conversation("average ticket this week", "who has the highest")
+
+    assert (query.metric, query.ranking) == ("average_ticket", Ranking())
 
 
 def test_shared_first_name_offers_both_employees():

@@ -132,8 +132,14 @@ async def test_question_201_within_five_minutes_is_rate_limited(manager, databas
 
 @pytest.mark.parametrize(
     "question",
-    ["Luis's tips this week", "who sold the most this week", "ortaga sales today", "Luis's PIN"],
-    ids=["subject", "row only", "typo", "refused question"],
+    [
+        "Luis's tips this week",
+        "who sold the most this week",
+        "ortaga sales today",
+        "Luis's PIN",
+        "ortaga commission on haircuts",
+    ],
+    ids=["subject", "row only", "typo", "refused question", "typo in an unsupported question"],
 )
 async def test_account_deletion_removes_a_turn_that_names_the_person(manager, team, question):
     await ask_question(manager, "sales last week")

@@ -16,7 +16,7 @@ from salonside.assistant.query import Query
 from salonside.assistant.schemas import AnswerLink, AnswerPresentation, AnswerRow, AnswerSegment
 from salonside.core.periods import DateRange
 from salonside.core.store_profile import StoreProfile
-from salonside.models.schedule import Shift
+from salonside.models.schedule import Shift, TimeOffRequest
 from salonside.models.timecards import TimeClockEntry
 
 DEFAULT_ROW_LIMIT = 7
@@ -40,7 +40,7 @@ class AnswerContext:
     def get_name(self, user_id: UUID) -> str:
         return self.directory.users[user_id].name
 
-    def list_names(self, records: Iterable[Shift | TimeClockEntry]) -> list[str]:
+    def list_names(self, records: Iterable[Shift | TimeClockEntry | TimeOffRequest]) -> list[str]:
         """Return one name per user, in the order of that user's first record."""
         user_ids = dict.fromkeys(record.user_id for record in records)
         return [self.get_name(user_id) for user_id in user_ids]

@@ -36,6 +36,8 @@ _UNSUPPORTED_QUALIFIERS = {
     Qualifier.MISSED_CLOCK_OUT: "missed clock-outs",
     Qualifier.CLOCKED_IN: "clock-in times",
     Qualifier.BY_DAY: "daily figures",
+    Qualifier.AVERAGE: "averages",
+    Qualifier.SHARE: "percentages",
 }
 
 

@@ -1,7 +1,7 @@
 """Chooses the screen that shows the figures of an answer."""
 
 from salonside.assistant.answers.answer import AnswerContext, get_date_range
-from salonside.assistant.answers.filters import get_item_label
+from salonside.assistant.answers.filters import get_item_label, list_payment_methods
 from salonside.assistant.answers.metrics import get_metric
 from salonside.assistant.query import EntityType, Metric, Query
 from salonside.assistant.schemas import AnswerLink, LinkedScreen
@@ -56,7 +56,7 @@ def create_metric_link(
         if date_range == context.store.calendar.get_pay_period_range(date_range.start_date):
             return AnswerLink(screen=LinkedScreen.PAYROLL, start_date=date_range.start_date)
         return create_report_link(context, query, ReportType.PAYROLL)
-    if is_by_employee and metric is Metric.TIPS and not query.qualifiers:
+    if is_by_employee and metric is Metric.TIPS and not list_payment_methods(query):
         return create_report_link(context, query, ReportType.PAYROLL)
     has_filter = bool(get_item_label(query) or query.qualifiers)
     if is_by_employee and metric in _STAFF_HOURS_METRICS and not has_filter:

@@ -45,7 +45,7 @@ from salonside.assistant.answers.rankings import (
     sort_entries,
 )
 from salonside.assistant.answers.sales import describe_no_sales
-from salonside.assistant.query import Metric, ProductScope, Query
+from salonside.assistant.query import Metric, ProductScope, Qualifier, Query
 from salonside.core.money import ZERO
 from salonside.models.receipts import ReceiptLine
 from salonside.reports.sales_totals import sum_lines
@@ -74,9 +74,14 @@ async def answer_top_products(context: AnswerContext, query: Query) -> Answer:
         phrase = _describe_product_rank(context, query, entries)
     else:
         phrase = _describe_first_entries(context, query, entries, get_item_noun(query))
+    describe = partial(describe_figure, context, get_metric(query))
     if get_metric(query) is Metric.PROFIT:
         phrase = join_sentences(phrase, "That’s sales less product cost, before pay.")
-    rows = build_bar_rows(entries, partial(describe_figure, context, get_metric(query)))
+    elif query.employee and len(entries) > 1:
+        # "What did Maya sell?" may ask for her products or for her total.
+        total = describe(sum((entry.figure for entry in entries), ZERO))
+        phrase = join_sentences(phrase, compose_phrase("That’s out of {} in all.", total))
+    rows = build_bar_rows(entries, describe)
     return Answer(phrase, rows, link, row_limit=get_row_limit(query))
 
 
@@ -84,6 +89,9 @@ async def answer_categories(context: AnswerContext, query: Query) -> Answer:
     """A category or product in the query is not a filter: the answer is its share."""
     _require_line_metric(query)
     whole_query = query.model_copy(update={"item": None})
+    is_scope_share = Qualifier.SHARE in query.qualifiers and query.product_scope and not query.item
+    if is_scope_share:
+        whole_query = query.model_copy(update={"product_scope": None})
     totals = await sum_lines(
         context.session,
         build_sales_scope(context, query),
@@ -99,7 +107,7 @@ async def answer_categories(context: AnswerContext, query: Query) -> Answer:
         return Answer(describe_no_sales(context, whole_query), link=link)
 
     describe = partial(describe_figure, context, get_metric(query))
-    if query.item:
+    if query.item or is_scope_share:
         part = get_line_figure(query, await load_line_totals(context, query))
         phrase = compose_phrase(
             "{} {} {}, which is {} of the {} total.",

@@ -1,10 +1,16 @@
 """Any metric by employee: a ranking, one person's rank, or a total with its breakdown."""
 
+from decimal import Decimal
 from functools import partial
 
-from salonside.assistant.answers.answer import Answer, AnswerContext, get_date_range
-from salonside.assistant.answers.figures import load_totals_by_employee
-from salonside.assistant.answers.filters import get_item_label
+from salonside.assistant.answers.answer import (
+    Answer,
+    AnswerContext,
+    UnsupportedQueryError,
+    get_date_range,
+)
+from salonside.assistant.answers.figures import load_receipt_totals, load_totals_by_employee
+from salonside.assistant.answers.filters import get_item_label, list_payment_methods
 from salonside.assistant.answers.links import create_metric_link
 from salonside.assistant.answers.metrics import (
     METRIC_WORDING,
@@ -17,6 +23,7 @@ from salonside.assistant.answers.metrics import (
 from salonside.assistant.answers.phrases import (
     Phrase,
     compose_phrase,
+    describe_share,
     emphasize_phrase,
     join_sentences,
     select_verb,
@@ -31,14 +38,17 @@ from salonside.assistant.answers.rankings import (
     list_leaders,
     sort_entries,
 )
-from salonside.assistant.query import Metric, Query
-from salonside.core.money import ZERO
+from salonside.assistant.query import Metric, Qualifier, Query
+from salonside.core.money import ZERO, calculate_average
 
 # Most salons' whole team fits.
 STAFF_ROW_LIMIT = 10
+_RATIO_QUALIFIERS = frozenset({Qualifier.AVERAGE, Qualifier.SHARE})
 
 
 async def answer_staff_ranking(context: AnswerContext, query: Query) -> Answer:
+    if not _RATIO_QUALIFIERS.isdisjoint(query.qualifiers):
+        raise UnsupportedQueryError("I can rank people by total, not by average or percentage.")
     team_query = query.model_copy(update={"employee": None})
     entries = await _load_entries(context, team_query)
     describe = partial(describe_figure, context, get_metric(query))
@@ -74,16 +84,35 @@ async def answer_staff_total(context: AnswerContext, query: Query) -> Answer:
         return await answer_staff_ranking(context, query)
     entries = [entry for entry in await _load_entries(context, query) if entry.figure]
     describe = partial(describe_figure, context, get_metric(query))
+    total = sum((entry.figure for entry in entries), ZERO)
     phrase = compose_phrase(
         "{} {} {}.",
         describe_subject(context, query),
-        emphasize_phrase(describe(sum((entry.figure for entry in entries), ZERO))),
+        emphasize_phrase(describe(total)),
         context.describe_period(get_date_range(query)),
     )
     if len(entries) == 1 and not query.employee:
         phrase = join_sentences(phrase, compose_phrase("All of it is {}’s.", entries[0].name))
+    phrase = join_sentences(phrase, await _describe_ratio(context, query, total))
     rows = build_bar_rows(entries, describe)
     return Answer(phrase, rows, create_metric_link(context, query), row_limit=STAFF_ROW_LIMIT)
+
+
+async def _describe_ratio(context: AnswerContext, query: Query, total: Decimal) -> Phrase | None:
+    """Relate `total` to the receipts, for "average tip" or "labor as a percent of sales"."""
+    if _RATIO_QUALIFIERS.isdisjoint(query.qualifiers):
+        return None
+    if list_payment_methods(query):
+        raise UnsupportedQueryError("I have averages and percentages, but not by payment method.")
+    receipts = await load_receipt_totals(context, query)
+    if receipts.net_sales <= 0:
+        return None
+    if Qualifier.SHARE in query.qualifiers:
+        share = describe_share(total, receipts.net_sales)
+        return compose_phrase("That comes to {} of net sales.", emphasize_phrase(share))
+    average = calculate_average(total, receipts.receipt_count, context.store.currency)
+    amount = emphasize_phrase(context.describe_money(average))
+    return compose_phrase("That’s an average of {} per receipt.", amount)
 
 
 async def _load_entries(context: AnswerContext, query: Query) -> list[RankedEntry]:

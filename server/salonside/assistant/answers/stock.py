@@ -43,11 +43,11 @@ async def answer_stock(context: AnswerContext, query: Query) -> Answer:
 
     noun = f"{query.item.name} product" if query.item else "product"
     products.sort(key=lambda product: product.stock or 0)
-    on_sale = [product for product in products if product.active]
+    active_products = [product for product in products if product.active]
     if query.qualifiers:
-        return _answer_shortages(query, on_sale, noun)
-    if query.ranking and on_sale:
-        return _answer_ranking(query, on_sale, noun)
+        return _answer_shortages(query, active_products, noun)
+    if query.ranking and active_products:
+        return _answer_ranking(query, active_products, noun)
 
     today = DateRange(context.today, context.today)
     product_ids = {product.id for product in products}
@@ -63,7 +63,7 @@ async def answer_stock(context: AnswerContext, query: Query) -> Answer:
         ),
         f"{low_count} {select_verb(low_count, 'is', 'are')} low or out." if low_count else None,
     )
-    return Answer(phrase, _build_rows(on_sale), _LINK, row_limit=get_row_limit(query))
+    return Answer(phrase, _build_rows(active_products), _LINK, row_limit=get_row_limit(query))
 
 
 def _describe_product(product: Product) -> Phrase:

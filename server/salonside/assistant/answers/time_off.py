@@ -84,7 +84,7 @@ def _describe_requests(
     is_past: bool,
 ) -> Phrase:
     matches = [request for request in requests if request.status is status]
-    names = [context.get_name(key) for key in dict.fromkeys(each.user_id for each in matches)]
+    names = context.list_names(matches)
     verb = "had" if is_past else select_verb(max(len(names), 1), "has", "have")
     suffix = compose_phrase(" {}", period) if period else ""
     if not matches:

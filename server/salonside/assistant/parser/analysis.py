@@ -9,7 +9,12 @@ from salonside.assistant.parser.concepts import find_concepts
 from salonside.assistant.parser.date_expressions import DateExpression, extract_dates
 from salonside.assistant.parser.entities import Mention, NameIndex
 from salonside.assistant.parser.small_talk import remove_small_talk
-from salonside.assistant.parser.vocabulary import FRAGMENT_WORDS, Concept
+from salonside.assistant.parser.vocabulary import (
+    FIRST_NAME_WORDS,
+    FRAGMENT_WORDS,
+    KEYWORDS,
+    Concept,
+)
 from salonside.assistant.parser.words import (
     CLAUSE_BOUNDARY,
     correct_spelling,
@@ -20,6 +25,8 @@ from salonside.assistant.query import Entity
 
 # Long enough to exclude Jared and Kimberly.
 _VERB_OR_ADVERB = re.compile(r"[a-z]{6,}ed|[a-z]{7,}ly")
+# A possessive, or a capitalized word after a lower-case one: "Guy's hours", "tips for Chance".
+_PROPER_NOUN = re.compile(r"\b(\w+)['’]s\b|\b[a-z]+ ([A-Z][a-z]+)\b")
 
 
 @dataclass(frozen=True)
@@ -53,7 +60,7 @@ def analyze_question(question: str, directory: Sequence[Entity]) -> Analysis:
     words = remove_small_talk(words)
     concepts = find_concepts(words)
     concepts |= {Concept(f"named_{mention.candidates[0].type}") for mention in mentions}
-    unknown_words = _find_unknown_words(words)
+    unknown_words = _find_unknown_words(words) + _find_unknown_proper_nouns(question, words)
     return Analysis(" ".join(words), mentions, date_expressions, concepts, unknown_words)
 
 
@@ -65,4 +72,14 @@ def _find_unknown_words(words: list[str]) -> list[str]:
         if not (
             is_known_word(word) or previous_word in ("we", "i") or _VERB_OR_ADVERB.fullmatch(word)
         )
+    ]
+
+
+def _find_unknown_proper_nouns(question: str, words: list[str]) -> list[str]:
+    """Return the vocabulary's words that `question` writes as names, and that remain in `words`."""
+    proper_nouns = " ".join(match[1] or match[2] for match in _PROPER_NOUN.finditer(question))
+    return [
+        word
+        for word in split_words(proper_nouns)
+        if word in words and word.isalpha() and (word not in KEYWORDS or word in FIRST_NAME_WORDS)
     ]

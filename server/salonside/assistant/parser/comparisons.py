@@ -1,6 +1,7 @@
 """Places a question's names and ranges in the query, as filters or as the sides of a comparison."""
 
 from collections.abc import Set
+from datetime import timedelta
 
 from salonside.assistant.completion import complete_query
 from salonside.assistant.parser.date_ranges import get_current_range, get_preceding_range
@@ -112,6 +113,11 @@ def _compare_with_preceding_range(query: Query, context: QuestionContext) -> Que
 def _compare_ranges(query: Query, first: DateRange, second: DateRange) -> Query:
     """The later range is the subject and the earlier one the baseline."""
     baseline, current = sorted((first, second), key=lambda each: each.start_date)
+    if current.day_count == 1 and baseline.day_count == 7:
+        # "Today vs last week" means the same weekday, not one day against seven.
+        day_offset = (current.start_date - baseline.start_date).days % 7
+        day = baseline.start_date + timedelta(day_offset)
+        baseline = DateRange(day, day) if day < current.start_date else baseline
     query = query.model_copy(update={"date_range": current, "is_default_range": False})
     return _create_comparison(query, Comparison(baseline_range=baseline))
 

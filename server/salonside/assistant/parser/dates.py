@@ -24,6 +24,7 @@ from salonside.assistant.parser.date_ranges import (
     MONTH_COUNTS,
     Unit,
     add_months,
+    get_current_range,
     get_preceding_range,
     get_unit_range,
     shift_range,
@@ -42,6 +43,11 @@ class DateContext:
 
     def get_range(self, unit: Unit, offset: int = 0) -> DateRange:
         return get_unit_range(self.calendar, unit, self.today, offset)
+
+    def require_reference_range(self) -> DateRange:
+        if self.reference_range is None:
+            raise ValueError("The date expression needs a reference_range")
+        return self.reference_range
 
 
 Match = re.Match[str]
@@ -168,9 +174,11 @@ def _resolve_adjacent_unit(match: Match, context: DateContext) -> DateRange:
 
 
 def _resolve_preceding_range(match: Match, context: DateContext) -> DateRange:
-    if context.reference_range is None:
-        raise ValueError(f"{match[0]!r} needs a reference_range")
-    return get_preceding_range(context.calendar, context.reference_range)
+    return get_preceding_range(context.calendar, context.require_reference_range())
+
+
+def _resolve_current_range(match: Match, context: DateContext) -> DateRange:
+    return get_current_range(context.calendar, context.require_reference_range(), context.today)
 
 
 def _resolve_same_range(match: Match, context: DateContext) -> DateRange:
@@ -204,6 +212,7 @@ RULES: tuple[tuple[str, Resolver], ...] = (
     ),
     (rf"(the )?{UNIT} (?P<direction>before|after|prior|earlier)( that)?", _resolve_adjacent_unit),
     (r"(the )?(last|previous) one|(the )?one before( that)?|before that", _resolve_preceding_range),
+    (r"(this|the current) one", _resolve_current_range),
     (rf"the (?P<direction>previous|prior|following) {UNIT}", _resolve_adjacent_unit),
     (
         rf"(this |the )?{UNIT} to date",

@@ -120,7 +120,7 @@ class NameIndex:
                 for item, name in self._item_names.items()
                 if len(words) > 1 and name[: len(words)] == words and words[0].isalpha()
             ]
-        partial = [item for item, name in self._item_names.items() if set(words) <= set(name)]
+        partial = [item for item, name in self._item_names.items() if _is_part_of_name(words, name)]
         return [item for item in partial if item.type is EntityType.CATEGORY] or partial
 
 
@@ -139,6 +139,18 @@ def resolve_mentions(
         elif candidates[0] not in entities:
             entities.append(candidates[0])
     return entities, ambiguity
+
+
+def _is_part_of_name(words: list[str], name: list[str]) -> bool:
+    """Accept truncated words, as in "vit c serum". Alone, a short one could be a first name."""
+    min_prefix_length = 5 if set(words).isdisjoint(name) else 3
+    return all(
+        len(word) >= min_prefix_length
+        and not is_known_word(word)
+        and any(name_word.startswith(word) for name_word in name)
+        for word in words
+        if word not in name
+    )
 
 
 def _remove_connectives(words: list[str]) -> list[str]:

@@ -21,6 +21,8 @@ _MODIFIER_CONCEPTS = {
 _SALES_CONCEPTS = {Concept.SALES, Concept.PERFORMANCE, Concept.RECEIPTS, Concept.AVERAGE_TICKET}
 # Intents whose own figure can be listed by employee.
 _STAFF_INTENTS = (
+    Intent.RECEIPT_COUNT,
+    Intent.AVERAGE_TICKET,
     Intent.TIPS,
     Intent.HOURS,
     Intent.PAY,
@@ -29,7 +31,7 @@ _STAFF_INTENTS = (
     Intent.DISCOUNTS,
     Intent.TOP_STAFF,
 )
-_ELLIPTICAL_RANKING = re.compile(r"\b(most|least|fewest|by \w+)( \|)?$")
+_ELLIPTICAL_RANKING = re.compile(r"\b(most|least|fewest|highest|lowest|by \w+)( \|)?$")
 _WHO_DID_IT = re.compile(r"who \w+ (them|those|it|that)( \|)?$")
 _WHOLE_TEAM = re.compile(r"(what about|how about|and|for|now) everyone\b")
 

@@ -23,7 +23,12 @@ _UNKNOWN_SUBJECT = re.compile(
     r"\S+ (sell|sold|work|earn|clock|ring)\b"
 )
 _AMOUNT_FILTER = re.compile(r"\b(over|under|above|below|than) \d")
-_INTENTS_WITH_THRESHOLD = (Intent.HOURS, Intent.STOCK, Intent.BONUSES, Intent.TOP_STAFF)
+# The answers to these state the threshold that they apply.
+_THRESHOLD_CONCEPTS = {
+    Intent.HOURS: Concept.OVERTIME,
+    Intent.STOCK: Concept.LOW_STOCK,
+    Intent.BONUSES: Concept.BONUSES,
+}
 
 
 def find_refusal(analysis: Analysis, intent: Intent | None) -> Query | None:
@@ -42,7 +47,8 @@ def find_refusal(analysis: Analysis, intent: Intent | None) -> Query | None:
         return Query.create_refusal(RefusalReason.UNRESOLVED_DATE)
     if Concept.TIME_OF_DAY in concepts and intent is not Intent.SCHEDULE:
         return Query.create_refusal(RefusalReason.UNRESOLVED_DATE)
-    if _AMOUNT_FILTER.search(text) and intent not in _INTENTS_WITH_THRESHOLD:
+    has_threshold = intent is not None and _THRESHOLD_CONCEPTS.get(intent) in concepts
+    if _AMOUNT_FILTER.search(text) and not has_threshold:
         return Query.create_refusal(RefusalReason.UNSUPPORTED_DATA)
     return None
 

@@ -125,6 +125,7 @@ ABBREVIATIONS = {
     for abbreviation in _split_words(abbreviations)
 }
 FRAGMENT_WORDS = frozenset(_split_words(_WORD_LISTS["fragment"]))
+FIRST_NAME_WORDS = frozenset(_split_words(_WORD_LISTS["first_name"]))
 KEYWORDS = frozenset(
     {word for phrase in PHRASES for slot in phrase.slots for word in slot if word.isalpha()}
     | {*_split_words(_WORD_LISTS["date"]), *FRAGMENT_WORDS}

@@ -20,6 +20,8 @@ _CALENDAR_WORD = r"\b(?:mon|tue|wed|thu|fri|sat|sun|jan|feb|mar|apr|may|ju[nl]|a
 _SUBSTITUTIONS = (
     (r"[’‘`]", "'"),
     (r"\b(what|who|how|when|where)'?s\b", r"\1 is"),
+    # Without its plural ending, a leading noun would read as a command: "discounts Maya gave".
+    (r"^(discount|void|refund|schedule|punche)s\b", r"the \g<0>"),
     (r"\b(\w+)'ll\b", r"\1 will"),
     (r"\b(we|you|they)'re\b", r"\1 are"),
     (r"'s\b|'", ""),
