@@ -100,7 +100,7 @@ def test_route_without_a_fixture_gets_404_that_names_it():
 def test_report_is_served_as_csv():
     response = client.get("/reports/payments?format=csv")
 
-    assert response.text == "Method,Collected\r\nCard,4500.00\r\nCash,1200.00\r\n"
+    assert response.text == "Method,Collected,Share\r\nCard,4500.00,78.9\r\nCash,1200.00,21.1\r\n"
 
 
 def test_socket_answers_the_token_and_then_each_ping():
