@@ -7,6 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from salonside.access.caller import Caller
 from salonside.account.photos import remove_photo
+from salonside.account.redaction import redact_authored_text
 from salonside.core.clock import get_current_time
 from salonside.core.database import lock_store
 from salonside.core.row_security import run_as_owner
@@ -25,6 +26,7 @@ async def delete_account(session: AsyncSession, caller: Caller) -> None:
         await deactivate_user(session, caller.store, user)
         await _delete_assistant_turns(session, user)
         await _delete_personal_records(session, user)
+        await redact_authored_text(session, user)
         await _anonymize_user(session, user)
 
 

@@ -3,8 +3,8 @@ import asyncio
 import pytest
 
 from tests.support.busy_store import create_history
-from tests.support.pay import get_payroll
-from tests.support.salon import read_json
+from tests.support.pay import get_payroll, put_timecard
+from tests.support.salon import create_id, read_json
 
 PERSONAL_VALUES = ["Xiomara", "Quarrington", "xq.login", "555-0142", "Alder Lane", "xq@example.com"]
 
@@ -68,6 +68,35 @@ async def test_deletion_removes_what_is_personal_or_planned(employee_with_histor
     await employee_with_history.client.delete("/me")
 
     assert database.execute(query, [employee_with_history.id]).rowcount == 0
+
+
+async def test_text_that_a_manager_typed_keeps_none_of_their_details(salon, employee, database):
+    author = await salon.create_employee("Xiomara Quarrington", role="manager")
+    await author.client.patch("/me", json={"phone": "+1 (212) 555-0142"})
+    text = "Ask xiomara, +1 (212) 555-0142"
+    product = await salon.create_product(min_price="80.00")
+    receipt = await salon.create_receipt(employee, product, unit_price="70.00")
+    entry = await salon.create_time_clock_entry(employee, "2027-01-07T09:00", "2027-01-07T17:00")
+    decision_url = f"/approvals/{receipt['approvals'][0]['id']}/decision"
+    read_json(await author.client.post(decision_url, json={"decision": "approved", "note": text}))
+    read_json(await author.client.post(f"/receipts/{receipt['id']}/void", json={"reason": text}))
+    read_json(await author.client.post("/messages", json={"id": create_id(), "text": text}))
+    read_json(await put_timecard(author, entry, "09:30", reason=text))
+
+    await author.client.delete("/me")
+
+    assert find_values(database, PERSONAL_VALUES) == []
+
+
+async def test_message_of_a_deleted_manager_keeps_its_other_words(salon, manager):
+    author = await salon.create_employee("Ann Bell", role="manager")
+    message = {"id": create_id(), "text": "Annual party on Friday. Ann Bell"}
+    read_json(await author.client.post("/messages", json=message))
+
+    await author.client.delete("/me")
+
+    [item] = read_json(await manager.client.get("/messages"))["items"]
+    assert item["text"] == "Annual party on Friday. [removed]"
 
 
 async def test_pay_stays_under_a_label(manager, employee_with_history):
