@@ -18,6 +18,9 @@ function createProject(platform) {
     haste: { ...reactNativePreset.haste, defaultPlatform: platform },
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
+    // Timers then fire only when a test or `findBy` advances them, which happens inside `act` and
+    // takes the same number of steps on any machine.
+    fakeTimers: { enableGlobally: true },
     setupFilesAfterEnv: ['<rootDir>/dev/testing/jest.setup.ts'],
     transform: {
       '\\.mjs$': 'babel-jest',

@@ -1,8 +1,11 @@
 import '@shopify/flash-list/jestSetup';
 import { configure } from '@testing-library/react-native';
 
-// The default of 1 second is too short for a screen's first render on a busy machine.
+// Milliseconds of fake time that `findBy` and `waitFor` may advance.
 configure({ asyncUtilTimeout: 10_000 });
+
+// Runs before the next test, after Testing Library has unmounted the previous one's tree.
+beforeEach(() => jest.clearAllTimers());
 
 jest.mock(
   'react-native-safe-area-context',

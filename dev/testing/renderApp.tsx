@@ -22,7 +22,7 @@ interface RenderedApp extends StubApi {
   sockets: FakeWebSocket[];
 }
 
-/** Launches the whole app. Its timers outlive a test, so the test file needs `jest.useFakeTimers()`. */
+/** Launches the whole app. */
 export async function renderApp({
   routes,
   signedInAs,

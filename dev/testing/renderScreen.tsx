@@ -46,17 +46,6 @@ interface RenderedScreen extends StubApi {
 
 const Stack = createNativeStackNavigator();
 
-function createTestQueryClient(): QueryClient {
-  const queryClient = createQueryClient();
-  const { queries, mutations } = queryClient.getDefaultOptions();
-  // A finite `gcTime` starts timers that keep Jest from exiting.
-  queryClient.setDefaultOptions({
-    queries: { ...queries, gcTime: Infinity },
-    mutations: { ...mutations, gcTime: Infinity },
-  });
-  return queryClient;
-}
-
 function TestStack({
   queryClient,
   children,
@@ -93,7 +82,7 @@ export function renderScreen(
     store,
     clockOffsetMs: getClockOffset(store.now, Date.now()),
   };
-  const queryClient = createTestQueryClient();
+  const queryClient = createQueryClient();
   const navigationRef = createNavigationContainerRef();
   const openedRoutes: RenderedScreen['openedRoutes'] = [];
   const api = stubApi(routes);

@@ -2,18 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { authFixtures } from '../../../dev/fixtures/auth.fixtures';
 import { createFakeServices } from '../../../dev/testing/fakeServices';
+import { advanceTime } from '../../../dev/testing/interactions';
 import { renderApp } from '../../../dev/testing/renderApp';
 import {
   createErrorResponse,
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../dev/testing/stubApi';
-
-jest.useFakeTimers();
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 async function launchSignedIn(routes = {}) {
   const app = await renderApp({ signedInAs: 'employee', routes });

@@ -96,7 +96,7 @@ installModule('RNCMaterialDatePicker', createDialogStubs());
 installModule('RNCMaterialTimePicker', createDialogStubs());
 
 export function flushPromises() {
-  return new Promise(resolve => setImmediate(resolve));
+  return jest.advanceTimersByTimeAsync(0);
 }
 
 beforeEach(() => jest.clearAllMocks());

@@ -1,7 +1,5 @@
 import { uncaughtErrors } from '../uncaughtErrors';
 
-jest.useFakeTimers();
-
 const error = new TypeError('undefined is not a function');
 const defaultHandler = jest.fn();
 

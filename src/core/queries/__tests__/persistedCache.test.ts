@@ -7,8 +7,6 @@ import { createFakeServices } from '../../../../dev/testing/fakeServices';
 import { createPersistOptions } from '../persistedCache';
 import { createQueryClient } from '../queryClient';
 
-jest.useFakeTimers();
-
 const owner = { userId: 'maya', appVersion: '1.0.0', isSignedIn: () => true };
 let queryClient;
 

@@ -2,7 +2,6 @@ import { installFakeWebSocket } from '../../../../dev/testing/FakeWebSocket';
 import { getBackoffDelay } from '../backoff';
 import { openEventSocket } from '../eventSocket';
 
-jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
 function connect() {

@@ -10,8 +10,6 @@ import { readRecord, writeRecord } from '../../auth/authStorage';
 
 const LOGIN = { storeCode: 'juniper', username: 'maya' };
 
-beforeEach(() => jest.useFakeTimers());
-
 function readRememberedLogin({ keyValueStorage }) {
   return readRecord(keyValueStorage, 'rememberedLogin.v1');
 }

@@ -7,8 +7,6 @@ import { createErrorResponse, PENDING_RESPONSE } from '../../../../dev/testing/s
 import { ApprovalDetailScreen } from '../../../screens/manager/ApprovalDetailScreen';
 import { ApprovalsScreen } from '../../../screens/manager/ApprovalsScreen';
 
-jest.useFakeTimers();
-
 const { pending, approved } = approvalFixtures;
 const approvedBySam = { ...approved, decidedBy: 'sam-id', decidedByName: 'Sam Okafor' };
 const DECISION_ROUTE = `POST /approvals/${pending.id}/decision`;

@@ -2,8 +2,6 @@ import { renderHook } from '@testing-library/react-native';
 
 import { runSignOutCleanups, useSignOutCleanup } from '../signOutCleanups';
 
-jest.useFakeTimers();
-
 test('a failing cleanup does not prevent the next one', async () => {
   const nextCleanup = jest.fn();
   renderHook(() => useSignOutCleanup(() => Promise.reject(new Error('offline'))));

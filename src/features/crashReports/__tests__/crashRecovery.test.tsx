@@ -6,8 +6,6 @@ import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { NETWORK_FAILURE, type Stub } from '../../../../dev/testing/stubApi';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 
-jest.useFakeTimers();
-
 const ROUTE = 'POST /crash-reports';
 
 describe('an uncaught error', () => {

@@ -24,8 +24,6 @@ async function getResentReports(errors: Error[], response: Stub): Promise<CrashR
   return requests.map(request => request.body as CrashReport);
 }
 
-jest.useFakeTimers();
-
 test.each([
   ['the process ends during the request', PENDING_RESPONSE],
   ['the phone is offline', NETWORK_FAILURE],

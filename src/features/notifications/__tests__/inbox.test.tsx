@@ -6,8 +6,6 @@ import { NotificationsScreen } from '../../../screens/shared/NotificationsScreen
 import { useDeepLinkStore } from '../../../stores/deepLink.store';
 import { NotificationBell } from '../components/NotificationBell';
 
-jest.useFakeTimers();
-
 const { approval, message, reminder } = notificationFixtures;
 
 function renderInbox(items, options = {}) {

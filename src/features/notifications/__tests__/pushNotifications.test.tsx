@@ -7,8 +7,6 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 import { NETWORK_FAILURE } from '../../../../dev/testing/stubApi';
 import { signOut, startSession } from '../../auth/session';
 
-jest.useFakeTimers();
-
 const { approval, message, reminder } = notificationFixtures;
 const MESSAGE_TAP = { notificationId: message.id, type: 'teamMessage' };
 const INBOX_ROUTES = { 'GET /notifications': { items: [message], nextCursor: null } };

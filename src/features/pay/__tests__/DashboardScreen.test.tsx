@@ -177,7 +177,6 @@ test('opens the breakdown of the selected period', async () => {
 });
 
 test('refreshes each minute while on the clock', async () => {
-  jest.useFakeTimers();
   const { stub } = renderDashboard();
   await screen.findByText('$401.20');
   stub({ 'GET /dashboard': { ...dashboard, estimatedPay: '401.50' } });
@@ -185,7 +184,6 @@ test('refreshes each minute while on the clock', async () => {
   await act(() => jest.advanceTimersByTimeAsync(60_000));
 
   expect(await screen.findByText('$401.50')).toBeOnTheScreen();
-  jest.useRealTimers();
 });
 
 test('My earnings requests only the sales of the manager', async () => {

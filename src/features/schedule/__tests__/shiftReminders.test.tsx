@@ -29,10 +29,6 @@ beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2027-01-08T14:41:00-05:00') });
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 test('schedules a reminder under the id of its shift', async () => {
   const { push } = await renderWithOneReminder();
 

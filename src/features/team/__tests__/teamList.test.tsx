@@ -9,7 +9,6 @@ import { TeamScreen } from '../../../screens/manager/TeamScreen';
 const { dana, maya } = teamFixtures.employees;
 
 // FlashList updates its state in an animation frame, which real timers would run outside `act`.
-beforeEach(() => jest.useFakeTimers());
 
 function renderTeam(routes = {}) {
   return renderScreen(<TeamScreen />, {

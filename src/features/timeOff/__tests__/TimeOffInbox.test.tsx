@@ -5,8 +5,6 @@ import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubApi';
 import { TimeOffInbox } from '../components/TimeOffInbox';
 
-jest.useFakeTimers();
-
 const DECISION_ROUTE = 'POST /time-off/:id/decision';
 
 async function renderInbox(items = [buildRequest()], focusedRequestId?: string) {

@@ -4,8 +4,6 @@ import { buildRequest, buildShift } from '../../../../dev/fixtures/schedule.fixt
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { EmployeeScheduleScreen } from '../EmployeeScheduleScreen';
 
-jest.useFakeTimers();
-
 function renderSchedule({ shifts = [buildShift()], params = {} } = {}) {
   return renderScreen(<EmployeeScheduleScreen />, {
     params,

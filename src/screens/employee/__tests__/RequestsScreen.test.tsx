@@ -5,8 +5,6 @@ import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubApi';
 import { RequestsScreen } from '../RequestsScreen';
 
-jest.useFakeTimers();
-
 function renderRequests(items = [buildRequest()], isOnline = true) {
   return renderScreen(<RequestsScreen />, { isOnline, routes: { 'GET /time-off': { items } } });
 }

@@ -6,8 +6,6 @@ import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubApi';
 import { TimeOffFormScreen } from '../TimeOffFormScreen';
 
-jest.useFakeTimers();
-
 async function renderForm() {
   const rendered = renderScreen(<TimeOffFormScreen />, {
     routes: { 'GET /shifts': { items: [buildShift()] }, 'POST /time-off': buildRequest() },

@@ -11,8 +11,6 @@ import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubApi';
 import { ManagerScheduleScreen } from '../ManagerScheduleScreen';
 
-jest.useFakeTimers();
-
 const SHIFT_LABEL = 'Maya Chen, Sat, Jan 9, 10:00 AM – 6:00 PM';
 const EMPTY_DAY_LABEL = 'Maya Chen, Tue, Jan 5, add shift';
 
