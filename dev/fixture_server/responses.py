@@ -81,6 +81,7 @@ def _build_pay_responses() -> Responses:
     dashboard = FIXTURES["pay"]["dashboard"]
     payroll, bonuses = FIXTURES["payroll"], FIXTURES["bonuses"]
     rules, progress = bonuses["rules"], bonuses["progress"]
+    ended_date = payroll["current"]["previousDate"]
     return {
         **{
             f"GET /dashboard?period={period}": dashboard | changes
@@ -88,7 +89,9 @@ def _build_pay_responses() -> Responses:
         },
         "GET /dashboard": dashboard,
         "GET /pay-breakdown": FIXTURES["pay"]["breakdown"],
-        f"GET /payroll?date={payroll['current']['previousDate']}": payroll["ended"],
+        f"GET /payroll?date={ended_date}&previous=true": payroll["ended"] | {"rows": []},
+        f"GET /payroll?date={ended_date}": payroll["ended"],
+        "GET /payroll?previous=true": payroll["ended"],
         "GET /payroll": payroll["current"],
         "GET /timecards": payroll["timecards"],
         "GET /bonuses": {

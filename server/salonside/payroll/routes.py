@@ -14,6 +14,8 @@ router = APIRouter(tags=["payroll"])
 async def get_payroll(
     session: SessionDep, manager: ManagerDep, query: Annotated[PayrollQuery, Query()]
 ) -> Payroll:
+    if query.previous:
+        return await service.get_previous_payroll(session, manager.store, query.date)
     return await service.get_payroll(session, manager.store, query.date)
 
 

@@ -10,6 +10,7 @@ from salonside.pay.schemas import AdjustmentRead, PayTotals, PeriodRead
 
 class PayrollQuery(ApiModel):
     date: LocalDate | None = Field(default=None, description="Any day of the pay period.")
+    previous: bool = Field(default=False, description="Selects the pay period before that one.")
 
 
 class PayPeriodClose(ApiModel):

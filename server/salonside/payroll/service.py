@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from salonside.access.people import load_people
-from salonside.core.periods import DateRange, Period
+from salonside.core.periods import ONE_DAY, DateRange, Period
 from salonside.core.store_profile import StoreProfile
 from salonside.core.text import fold_text
 from salonside.pay.adjustments import load_adjustments
@@ -55,6 +55,14 @@ async def get_payroll(session: AsyncSession, store: StoreProfile, day: date | No
         flagged_timecard_count=flagged_counts.total(),
         can_close=period.has_ended and not period.is_final and not flagged_counts,
     )
+
+
+async def get_previous_payroll(
+    session: AsyncSession, store: StoreProfile, day: date | None
+) -> Payroll:
+    """Return the pay period before the one that contains `day`, or today."""
+    date_range = store.calendar.get_pay_period_range(day or store.get_today())
+    return await get_payroll(session, store, date_range.start_date - ONE_DAY)
 
 
 async def count_flagged_entries(

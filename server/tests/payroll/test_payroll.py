@@ -78,3 +78,15 @@ async def test_flagged_timecard_prevents_closing(salon, employee, manager):
 
 async def test_employee_cannot_read_payroll(employee):
     assert (await employee.client.get("/payroll")).status_code == 403
+
+
+async def test_previous_selects_the_period_before_the_current_one(manager):
+    payroll = await get_payroll(manager, previous=True)
+
+    assert (payroll["startDate"], payroll["endDate"]) == ("2026-12-21", "2027-01-03")
+
+
+async def test_previous_selects_the_period_before_that_of_date(manager):
+    payroll = await get_payroll(manager, date="2026-12-25", previous=True)
+
+    assert (payroll["startDate"], payroll["endDate"]) == ("2026-12-07", "2026-12-20")

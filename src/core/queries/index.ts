@@ -1,3 +1,4 @@
 export * from './pagedQuery';
 export * from './queryClient';
 export * from './queryRoots';
+export * from './screenQuery';

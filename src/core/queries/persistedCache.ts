@@ -1,11 +1,12 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
+import type { DehydratedState } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 
 import type { KeyValueStorage } from '../platform';
+import { isPaged, truncatePages } from './pages';
 
 const STORAGE_KEY = 'queryCache';
 const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
@@ -16,26 +17,14 @@ const MAX_CHARACTER_COUNT = 600_000;
 
 type DehydratedQuery = DehydratedState['queries'][number];
 
-function isPaged(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
-}
-
-function truncatePages(data: unknown): unknown {
-  return isPaged(data)
-    ? {
-        pages: data.pages.slice(0, MAX_PAGE_COUNT),
-        pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
-      }
-    : data;
-}
-
 /** Stores a query as stale data without its last error, so it paints at once and then refetches. */
 function prepareQuery(query: DehydratedQuery): DehydratedQuery {
+  const { data } = query.state;
   return {
     ...query,
     state: {
       ...query.state,
-      data: truncatePages(query.state.data),
+      data: isPaged(data) ? truncatePages(data, MAX_PAGE_COUNT) : data,
       status: 'success',
       error: null,
       fetchFailureReason: null,

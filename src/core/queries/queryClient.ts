@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { isLongList } from './pages';
 import { queryRoots, type QueryRootName } from './queryRoots';
 
 const STALE_TIME_MS = 30_000;
@@ -25,23 +26,40 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-async function invalidateRoot(queryClient: QueryClient, rootName: QueryRootName): Promise<void> {
+interface InvalidateOptions {
+  /** Marks a list of more than `MAX_LIVE_PAGE_COUNT` pages stale without refetching it. */
+  skipsLongLists?: boolean;
+}
+
+async function invalidateRoot(
+  queryClient: QueryClient,
+  rootName: QueryRootName,
+  { skipsLongLists = false }: InvalidateOptions,
+): Promise<void> {
   const queryKey = queryRoots[rootName];
-  // Invalidation does not restart a query's first fetch, whose response may predate the change.
+  // A hidden screen's pending response may predate the change, and would mark its query fresh.
+  queryClient.cancelQueries({ queryKey, type: 'inactive' });
+  // A refetch does not restart a query's first fetch, whose response may also predate the change.
   const loadingQueries = queryClient.getQueryCache().findAll({
     queryKey,
     fetchStatus: 'fetching',
     predicate: query => query.state.data === undefined,
   });
 
-  await queryClient.invalidateQueries({ queryKey });
+  queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  await queryClient.refetchQueries({
+    queryKey,
+    type: 'active',
+    predicate: query => !(skipsLongLists && isLongList(query.state.data)),
+  });
   await queryClient.invalidateQueries({ predicate: query => loadingQueries.includes(query) });
 }
 
-/** Marks the queries under `rootNames` stale and refetches those that are mounted. */
+/** Marks the queries under `rootNames` stale and refetches those that are on screen. */
 export async function invalidateRoots(
   queryClient: QueryClient,
   rootNames: readonly QueryRootName[],
+  options: InvalidateOptions = {},
 ): Promise<void> {
-  await Promise.all(rootNames.map(rootName => invalidateRoot(queryClient, rootName)));
+  await Promise.all(rootNames.map(rootName => invalidateRoot(queryClient, rootName, options)));
 }

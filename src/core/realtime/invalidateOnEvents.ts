@@ -16,7 +16,7 @@ export function invalidateOnEvents(queryClient: QueryClient): () => void {
   let burstStartTime: number | null = null;
 
   function flushPendingRoots(): void {
-    invalidateRoots(queryClient, [...pendingRoots]);
+    invalidateRoots(queryClient, [...pendingRoots], { skipsLongLists: true });
     pendingRoots.clear();
   }
 

@@ -1,6 +1,6 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
-import { usePagedQuery, type PagedQuery } from '../../core/queries';
+import { usePagedQuery, useScreenQuery, type PagedQuery } from '../../core/queries';
 import { ROOTS_BY_EVENT } from '../../core/realtime';
 import { useWriteMutation, type WriteMutation } from '../common';
 import { approvalKeys } from './approvals.keys';
@@ -21,16 +21,17 @@ export function useApprovals(filter: ApprovalFilter): PagedQuery<Approval> {
 }
 
 export function useApproval(approvalId: string): UseQueryResult<Approval> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: approvalKeys.detail(approvalId),
     queryFn: () => getApproval(approvalId),
   });
 }
 
-/** Returns the other approvals that are pending on the receipt of `approval`. */
-export function usePendingSiblings(approval: Approval): Approval[] {
-  const { data = [] } = useApprovals('pending');
-  return data.filter(({ id, receiptId }) => receiptId === approval.receiptId && id !== approval.id);
+/** Returns the other `approvals` of the receipt of `approval`. */
+export function findSiblings(approval: Approval, approvals: Approval[]): Approval[] {
+  return approvals.filter(
+    ({ id, receiptId }) => receiptId === approval.receiptId && id !== approval.id,
+  );
 }
 
 function describeDecision({ productName, receiptNumber, receiptStatus }: Approval): string {

@@ -1,9 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { createId } from '../../core/api';
 import type { ErrorMessages } from '../../core/errors';
-import { usePagedQuery, type PagedQuery } from '../../core/queries';
+import { usePagedQuery, useScreenQuery, type PagedQuery } from '../../core/queries';
 import { ROOTS_BY_EVENT } from '../../core/realtime';
 import { useWriteMutation, type WriteMutation } from '../common';
 import { bonusKeys } from './bonuses.keys';
@@ -33,7 +33,7 @@ const RULE_WRITE_OPTIONS = {
 
 /** The running and upcoming rules. */
 export function useCurrentRules(): UseQueryResult<BonusRule[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: bonusKeys.currentRules,
     queryFn: () => listCurrentRules(),
   });
@@ -47,7 +47,7 @@ export function useEndedRules(): PagedQuery<BonusRule> {
 }
 
 export function useRuleDetail(ruleId: string): UseQueryResult<BonusRuleDetail> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: bonusKeys.getRuleKey(ruleId),
     queryFn: () => getRule(ruleId),
   });

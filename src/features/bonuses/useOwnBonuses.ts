@@ -1,11 +1,11 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
-import { usePagedQuery, type PagedQuery } from '../../core/queries';
+import { usePagedQuery, useScreenQuery, type PagedQuery } from '../../core/queries';
 import { bonusKeys } from './bonuses.keys';
 import { getOwnBonuses, listOwnAwards, type BonusAward, type OwnBonuses } from './bonuses.service';
 
 export function useOwnBonuses(): UseQueryResult<OwnBonuses> {
-  return useQuery({ queryKey: bonusKeys.own, queryFn: getOwnBonuses });
+  return useScreenQuery({ queryKey: bonusKeys.own, queryFn: getOwnBonuses });
 }
 
 export function useOwnAwards(): PagedQuery<BonusAward> {

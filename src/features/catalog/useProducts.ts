@@ -1,5 +1,6 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
+import { useScreenQuery } from '../../core/queries';
 import { ROOTS_BY_EVENT } from '../../core/realtime';
 import { useWriteMutation, type WriteMutation } from '../common';
 import { catalogKeys } from './catalog.keys';
@@ -7,7 +8,7 @@ import { listProducts, saveProduct, type Product, type ProductWrite } from './ca
 
 /** The whole catalog in name order, inactive products included. */
 export function useProducts(): UseQueryResult<Product[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: catalogKeys.products,
     queryFn: async () => (await listProducts()).items,
   });

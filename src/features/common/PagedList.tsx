@@ -78,6 +78,7 @@ export function PagedList<Item extends { id: string }>({
       }
       // The default scrolls to keep the first visible row in place, which hides a row added above it.
       maintainVisibleContentPosition={{ disabled: true }}
+      onStartReached={query.dropDeepPages}
       onEndReached={() => loadNextPage(query)}
       ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
       ListEmptyComponent={

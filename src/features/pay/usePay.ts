@@ -1,5 +1,6 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
+import { useScreenQuery } from '../../core/queries';
 import { payKeys } from './pay.keys';
 import {
   fetchDashboard,
@@ -17,7 +18,7 @@ function hasOpenPunch(breakdown: PayBreakdown | undefined): boolean {
 }
 
 export function useDashboard(selection: PaySelection): UseQueryResult<Dashboard> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: payKeys.dashboard(selection),
     queryFn: () => fetchDashboard(selection),
     refetchInterval: ({ state: { data } }) =>
@@ -26,7 +27,7 @@ export function useDashboard(selection: PaySelection): UseQueryResult<Dashboard>
 }
 
 export function usePayBreakdown(selection: PaySelection): UseQueryResult<PayBreakdown> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: payKeys.breakdown(selection),
     queryFn: () => fetchPayBreakdown(selection),
     refetchInterval: ({ state }) => hasOpenPunch(state.data) && ON_THE_CLOCK_REFETCH_INTERVAL_MS,

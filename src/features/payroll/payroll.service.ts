@@ -13,6 +13,10 @@ export function fetchPayroll(date: string | undefined): Promise<Payroll> {
   return api.get('/payroll', { query: { date } });
 }
 
+export function fetchPreviousPayroll(date: string | undefined): Promise<Payroll> {
+  return api.get('/payroll', { query: { date, previous: true } });
+}
+
 export function closePayPeriod(date: string): Promise<Payroll> {
   return api.post('/payroll/close', { body: { date } });
 }

@@ -1,24 +1,28 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
+import { useScreenQuery } from '../../core/queries';
 import { ROOTS_BY_EVENT } from '../../core/realtime';
 import { useWriteMutation, type WriteMutation } from '../common';
 import { payrollKeys } from './payroll.keys';
-import { closePayPeriod, fetchPayroll, type Payroll } from './payroll.service';
+import {
+  closePayPeriod,
+  fetchPayroll,
+  fetchPreviousPayroll,
+  type Payroll,
+} from './payroll.service';
 import { isAwaitingClose } from './payrollStatus';
 
 export function usePayroll(date?: string): UseQueryResult<Payroll> {
-  return useQuery({ queryKey: payrollKeys.period(date), queryFn: () => fetchPayroll(date) });
+  return useScreenQuery({ queryKey: payrollKeys.period(date), queryFn: () => fetchPayroll(date) });
 }
 
-/** Returns the pay period before `payroll` if it still has to be closed. */
-export function useUnclosedPreviousPayroll(payroll: Payroll | undefined): Payroll | undefined {
-  const date = payroll?.previousDate;
-  const { data } = useQuery({
-    queryKey: payrollKeys.period(date),
-    queryFn: () => fetchPayroll(date),
-    enabled: payroll !== undefined,
+/** Returns the pay period before that of `date` if it still has to be closed. */
+export function useUnclosedPreviousPayroll(date?: string): Payroll | undefined {
+  const { data } = useScreenQuery({
+    queryKey: payrollKeys.previousPeriod(date),
+    queryFn: () => fetchPreviousPayroll(date),
   });
-  return payroll && data && isAwaitingClose(data) ? data : undefined;
+  return data && isAwaitingClose(data) ? data : undefined;
 }
 
 export function useClosePayPeriod(): WriteMutation<Payroll, string> {

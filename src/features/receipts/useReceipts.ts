@@ -1,6 +1,6 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
-import { usePagedQuery, type PagedQuery } from '../../core/queries';
+import { usePagedQuery, useScreenQuery, type PagedQuery } from '../../core/queries';
 import { receiptKeys } from './receipts.keys';
 import { getReceipt, listReceipts } from './receipts.service';
 import type { Receipt, ReceiptFilters, ReceiptSummary } from './receipts.types';
@@ -18,7 +18,7 @@ export function useReceipts(
 }
 
 export function useReceipt(receiptId: string): UseQueryResult<Receipt> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: receiptKeys.detail(receiptId),
     queryFn: () => getReceipt(receiptId),
   });

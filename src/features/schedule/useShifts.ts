@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { useScreenQuery } from '../../core/queries';
 import { scheduleKeys } from './schedule.keys';
 import {
   getWeek,
@@ -11,7 +12,7 @@ import {
 } from './schedule.service';
 
 export function useShifts(startDate: string, endDate: string): UseQueryResult<Shift[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: scheduleKeys.range(startDate, endDate),
     queryFn: () => listShifts(startDate, endDate),
   });
@@ -23,5 +24,8 @@ export function useUpcomingShifts(): UseQueryResult<UpcomingShift[]> {
 }
 
 export function useWeek(weekStart: string): UseQueryResult<Week> {
-  return useQuery({ queryKey: scheduleKeys.week(weekStart), queryFn: () => getWeek(weekStart) });
+  return useScreenQuery({
+    queryKey: scheduleKeys.week(weekStart),
+    queryFn: () => getWeek(weekStart),
+  });
 }

@@ -1,5 +1,6 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
+import { useScreenQuery } from '../../core/queries';
 import { ROOTS_BY_EVENT } from '../../core/realtime';
 import { useWriteMutation, type WriteMutation } from '../common';
 import { teamKeys } from './team.keys';
@@ -21,7 +22,7 @@ export const EMPLOYEE_ERROR_MESSAGES = {
 
 /** Everyone in the store, managers and inactive people included. Requires the manager role. */
 export function useEmployees(): UseQueryResult<Employee[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: teamKeys.employees,
     queryFn: listEmployees,
     // The server publishes no event when a lock expires.

@@ -1,5 +1,6 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
+import { useScreenQuery } from '../../core/queries';
 import { ROOTS_BY_EVENT } from '../../core/realtime';
 import { useWriteMutation, type WriteMutation } from '../common';
 import { teamKeys } from './team.keys';
@@ -14,7 +15,7 @@ import {
 
 /** Sorted by name. Requires the manager role. */
 export function useSalaryGroups(): UseQueryResult<SalaryGroup[]> {
-  return useQuery({ queryKey: teamKeys.salaryGroups, queryFn: listSalaryGroups });
+  return useScreenQuery({ queryKey: teamKeys.salaryGroups, queryFn: listSalaryGroups });
 }
 
 export function useCreateSalaryGroup(): WriteMutation<SalaryGroup, SalaryGroupCreate> {

@@ -1,7 +1,8 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { createId } from '../../core/api';
+import { useScreenQuery } from '../../core/queries';
 import { ROOTS_BY_EVENT } from '../../core/realtime';
 import { useWriteMutation, type WriteMutation } from '../common';
 import { timecardKeys } from './timecards.keys';
@@ -34,7 +35,7 @@ export const TIMECARD_ERROR_MESSAGES = {
 };
 
 export function useTimecards(selection: TimecardSelection): UseQueryResult<TimecardList> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: timecardKeys.list(selection),
     queryFn: () => listTimecards(selection),
     refetchInterval: ({ state: { data } }) =>

@@ -4,17 +4,26 @@ import { formatInteger } from '../../core/format';
 import type { Approval } from '../../features/approvals/approvals.service';
 import { ApprovalCard } from '../../features/approvals/components/ApprovalCard';
 import { ApprovalSkeleton } from '../../features/approvals/components/ApprovalSkeleton';
-import { useApproval, usePendingSiblings } from '../../features/approvals/useApprovals';
+import { findSiblings, useApproval, useApprovals } from '../../features/approvals/useApprovals';
 import { usePendingApprovalCount } from '../../features/approvals/usePendingApprovalCount';
 import { QueryState, StackScreen, useOpenTab, useRouteParams } from '../../features/common';
 import { useSession } from '../../stores/session.store';
 import { Button, Notice, SectionHeader } from '../../ui';
 
-function ApprovalDetail({ approval }: { approval: Approval }): ReactElement {
+interface ApprovalDetailProps {
+  approval: Approval;
+  pendingApprovals: Approval[];
+  pendingCount: number;
+}
+
+function ApprovalDetail({
+  approval,
+  pendingApprovals,
+  pendingCount,
+}: ApprovalDetailProps): ReactElement {
   const { user } = useSession();
   const openTab = useOpenTab();
-  const pendingCount = usePendingApprovalCount();
-  const siblings = usePendingSiblings(approval);
+  const siblings = findSiblings(approval, pendingApprovals);
   const isPending = approval.status === 'pending';
 
   return (
@@ -46,11 +55,19 @@ function ApprovalDetail({ approval }: { approval: Approval }): ReactElement {
 export function ApprovalDetailScreen(): ReactElement {
   const { approvalId } = useRouteParams<'ApprovalDetail'>();
   const approvalQuery = useApproval(approvalId);
+  const { data: pendingApprovals = [] } = useApprovals('pending');
+  const pendingCount = usePendingApprovalCount();
 
   return (
     <StackScreen queries={[approvalQuery]}>
       <QueryState query={approvalQuery} skeleton={<ApprovalSkeleton />}>
-        {approval => <ApprovalDetail approval={approval} />}
+        {approval => (
+          <ApprovalDetail
+            approval={approval}
+            pendingApprovals={pendingApprovals}
+            pendingCount={pendingCount}
+          />
+        )}
       </QueryState>
     </StackScreen>
   );

@@ -16,7 +16,7 @@ export function PayrollScreen(): ReactElement {
   const { date } = useRouteParams<'Payroll'>();
   const query = usePayroll(date);
   const payroll = query.data;
-  const unclosedPayroll = useUnclosedPreviousPayroll(payroll);
+  const unclosedPayroll = useUnclosedPreviousPayroll(date);
   const dates = payroll && { startDate: payroll.startDate, endDate: payroll.endDate };
 
   function selectDate(selectedDate: string | undefined): void {

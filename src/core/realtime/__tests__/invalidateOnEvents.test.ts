@@ -3,8 +3,6 @@ import { QueryObserver } from '@tanstack/react-query';
 import { invalidateOnEvents, serverEvents } from '..';
 import { createQueryClient } from '../../queries';
 
-jest.useFakeTimers();
-
 let queryClient;
 let stopInvalidating;
 
@@ -49,4 +47,13 @@ test("an event during a query's first fetch causes another fetch", async () => {
   await jest.advanceTimersByTimeAsync(10_000);
 
   expect(fetchDashboard).toHaveBeenCalledTimes(2);
+});
+
+test("a response that predates an event leaves a hidden screen's query stale", async () => {
+  queryClient.prefetchQuery({ queryKey: ['dashboard'], queryFn: async () => 'outdated' });
+
+  serverEvents.emit({ type: 'receipt.created' });
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(queryClient.getQueryState(['dashboard']).isInvalidated).toBe(true);
 });

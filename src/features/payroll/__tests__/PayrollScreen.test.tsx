@@ -21,15 +21,15 @@ function createRoutes(previousPayroll) {
   return {
     'GET /payroll': ({ query }) => {
       if (query.date === undefined) {
-        return current;
+        return query.previous ? previousPayroll : current;
       }
-      return query.date >= ended.startDate ? previousPayroll : { ...ended, rows: [] };
+      return query.previous ? { ...ended, rows: [] } : previousPayroll;
     },
     'POST /payroll/close': closed,
   };
 }
 
-/** Waits for both the selected period and the one before it, which loads second. */
+/** Waits for both the selected period and the one before it. */
 async function renderLoaded(element, options) {
   const rendered = renderScreen(element, { role: 'manager', ...options });
   await waitFor(() => {

@@ -10,7 +10,7 @@ export function PayrollRow(): ReactElement {
   const navigation = useAppNavigation();
   const formatters = useFormatters();
   const currentPayroll = usePayroll().data;
-  const unclosedPayroll = useUnclosedPreviousPayroll(currentPayroll);
+  const unclosedPayroll = useUnclosedPreviousPayroll();
   const payroll = unclosedPayroll ?? currentPayroll;
 
   return (
