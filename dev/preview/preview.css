@@ -41,6 +41,17 @@ body,
   flex-direction: column;
 }
 
+body {
+  text-size-adjust: var(--font-scale, 100%);
+}
+
+/* Icons, the tab bar and avatars set `allowFontScaling={false}`, which leaves no mark in the DOM. */
+[style*='MaterialDesignIcons'],
+[role='tablist'],
+[aria-hidden='true'][style*='width'] {
+  text-size-adjust: 100%;
+}
+
 /* A field shows focus with its own border, and a modal focuses its first control on opening. */
 input,
 textarea,

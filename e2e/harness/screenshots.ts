@@ -10,6 +10,9 @@ const TALL_VIEWPORT = { width: 390, height: 1800 };
 /** Covers `onLayout` passes and short transitions, neither of which the page can be asked about. */
 const LAYOUT_DELAY_MS = 350;
 
+/** The phone's text size setting, such as 1.5 for 150%. */
+export const FONT_SCALE = Number(process.env.FONT_SCALE ?? 1);
+
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 /** Keyboard focus for a ScrollView is a browser matter; phones scroll it by touch. */
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
@@ -39,12 +42,14 @@ export async function captureScreen(
   name: string,
   { includeTall = false }: CaptureOptions = {},
 ): Promise<void> {
+  await page.evaluate(fontScale => window.setFontScale(fontScale), FONT_SCALE);
+  const suffix = FONT_SCALE === 1 ? '' : `-text-${Math.round(FONT_SCALE * 100)}`;
   // The default size is last, so the scenario continues at it.
   const viewports = [SMALL_PHONE_VIEWPORT, ...(includeTall ? [TALL_VIEWPORT] : []), PHONE_VIEWPORT];
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
-    const fileName = `${name}-${viewport.width}x${viewport.height}.png`;
+    const fileName = `${name}-${viewport.width}x${viewport.height}${suffix}.png`;
     await page.screenshot({
       path: path.join(REPOSITORY_ROOT, 'screenshots', area, fileName),
       animations: 'disabled',
