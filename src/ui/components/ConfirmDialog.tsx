@@ -56,20 +56,22 @@ export function ConfirmDialog({
   return (
     <ModalBackdrop label={title} onDismiss={dismissDialog}>
       <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <KeyboardScrollView style={styles.dialog} contentStyle={styles.content}>
-          <Stack gap="sm">
-            <Text role="heading" variant="titleSmall" align="center">
-              {title}
-            </Text>
-            {message ? (
-              <Text color="textSecondary" align="center">
-                {message}
+        <View style={styles.dialog}>
+          <KeyboardScrollView style={styles.scrollView} contentStyle={styles.content}>
+            <Stack gap="sm">
+              <Text role="heading" variant="titleSmall" align="center">
+                {title}
               </Text>
-            ) : null}
-          </Stack>
-          {children}
-          {error ? <Notice tone="danger" message={error} /> : null}
-          <Stack gap="sm">
+              {message ? (
+                <Text color="textSecondary" align="center">
+                  {message}
+                </Text>
+              ) : null}
+            </Stack>
+            {children}
+          </KeyboardScrollView>
+          <Stack gap="sm" style={styles.actions}>
+            {error ? <Notice tone="danger" message={error} /> : null}
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'dangerFilled' : 'primary'}
@@ -84,7 +86,7 @@ export function ConfirmDialog({
               onPress={onCancel}
             />
           </Stack>
-        </KeyboardScrollView>
+        </View>
       </View>
     </ModalBackdrop>
   );
@@ -99,11 +101,13 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
     maxWidth: 360,
     borderRadius: radii.xl,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.lg, padding: 20, paddingTop: spacing.xl },
+  scrollView: { flexGrow: 0 },
+  content: { gap: spacing.lg, paddingHorizontal: 20, paddingTop: spacing.xl },
+  actions: { padding: 20, paddingTop: spacing.lg },
 });

@@ -34,7 +34,7 @@ export function QuestionComposer({ isAnswering, onSend }: QuestionComposerProps)
           <TextField
             label="Ask about your store"
             isLabelHidden
-            placeholder="Ask about your store"
+            placeholder="Ask a question"
             value={text}
             maxLength={MAX_QUESTION_LENGTH}
             returnKeyType="send"

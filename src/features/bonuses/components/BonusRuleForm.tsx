@@ -62,7 +62,7 @@ export function BonusRuleForm({ rule, queries }: BonusRuleFormProps): ReactEleme
         control={control}
         name="name"
         label="Name"
-        placeholder="Such as Spring sales goal"
+        placeholder="Such as Spring goal"
         onNext={() => setFocus('target')}
       />
       <FormSegmentedField

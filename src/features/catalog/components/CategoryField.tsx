@@ -23,7 +23,7 @@ export function CategoryField({ form, categories }: CategoryFieldProps): ReactEl
         control={form.control}
         name="category"
         label="Category"
-        placeholder={categories.length > 0 ? 'Choose one or type a new one' : 'Such as Hair'}
+        placeholder={categories.length > 0 ? 'Choose or type one' : 'Such as Hair'}
         onNext={() => form.setFocus('price')}
       />
       {suggestions.length > 0 && (

@@ -36,6 +36,7 @@ export function SalesFilterBar({ search }: { search: SalesSearch }): ReactElemen
     <Stack gap="sm">
       <SearchField
         label="Receipt number or customer"
+        placeholder="Number or customer"
         maxLength={MAX_SEARCH_LENGTH}
         value={search.searchText}
         onChangeText={search.setSearchText}
