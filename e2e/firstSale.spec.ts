@@ -1,4 +1,4 @@
-import { chooseOption, expect, fillFields, getButton, openTab, signIn, test } from './harness';
+import { expect, fillFields, getButton, openTab, signIn, test } from './harness';
 
 test('from an empty store, a manager reaches a first sale with only the app and the register', async ({
   page,
@@ -23,7 +23,7 @@ test('from an empty store, a manager reaches a first sale with only the app and 
     await getButton(page, /Add a salary group/).click();
     await fillFields(page, { 'Group name': 'Stylist', 'Hourly rate': '20', Commission: '10' });
     await getButton(page, 'Add group').click();
-    await chooseOption(page, 'Salary group', 'Stylist');
+    await expect(getButton(page, 'Salary group, Stylist')).toBeVisible();
     await getButton(page, 'Add to team').click();
     await getButton(page, 'Done').click();
     await expect(getButton(page, /Maya Chen Stylist · \$20\/h \+ 10%/)).toBeVisible();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import { Notice } from '../../../ui';
@@ -65,8 +65,22 @@ export function RoleField(): ReactElement {
 export function SalaryGroupField({ groups }: { groups: SalaryGroup[] }): ReactElement {
   const navigation = useAppNavigation();
   const formatRate = useRateFormatter();
-  const { control, watch } = useFormContext<EmployeeFormInput>();
+  const { control, setValue, watch } = useFormContext<EmployeeFormInput>();
   const selectedGroup = groups.find(group => group.id === watch('salaryGroupId'));
+  const isAddingGroupRef = useRef(false);
+
+  // A group that was added from this field is meant for this person.
+  useEffect(() => {
+    if (isAddingGroupRef.current && groups.length > 0) {
+      isAddingGroupRef.current = false;
+      setValue('salaryGroupId', groups[0].id, { shouldDirty: true });
+    }
+  }, [groups, setValue]);
+
+  function openGroupForm(): void {
+    isAddingGroupRef.current = true;
+    navigation.navigate('SalaryGroupForm');
+  }
 
   if (groups.length === 0) {
     return (
@@ -75,7 +89,7 @@ export function SalaryGroupField({ groups }: { groups: SalaryGroup[] }): ReactEl
         icon="cash-multiple"
         title="Add a salary group"
         message="It sets the hourly rate and commission. You can also do this later."
-        onPress={() => navigation.navigate('SalaryGroupForm')}
+        onPress={openGroupForm}
       />
     );
   }
