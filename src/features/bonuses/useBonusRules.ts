@@ -1,11 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
 
-import { createId } from '../../core/api';
 import type { ErrorMessages } from '../../core/errors';
 import { usePagedQuery, useScreenQuery, type PagedQuery } from '../../core/queries';
 import { ROOTS_BY_EVENT } from '../../core/realtime';
-import { useWriteMutation, type WriteMutation } from '../common';
+import { useRetryableCreate, useWriteMutation, type WriteMutation } from '../common';
 import { bonusKeys } from './bonuses.keys';
 import {
   createRule,
@@ -55,12 +53,12 @@ export function useRuleDetail(ruleId: string): UseQueryResult<BonusRuleDetail> {
 
 /** Creates a rule when `ruleId` is undefined. */
 export function useSaveRule(ruleId: string | undefined): WriteMutation<BonusRule, BonusRuleWrite> {
-  const [newRuleId] = useState(createId);
+  const createNewRule = useRetryableCreate(createRule, updateRule);
 
   return useWriteMutation({
     ...RULE_WRITE_OPTIONS,
     mutationFn: (values: BonusRuleWrite) =>
-      ruleId ? updateRule(ruleId, values) : createRule(newRuleId, values),
+      ruleId ? updateRule(ruleId, values) : createNewRule(values),
     successMessage: ruleId ? 'Bonus saved' : 'Bonus created',
   });
 }

@@ -1,8 +1,6 @@
-import { useState } from 'react';
-
-import { createId, type Schema } from '../../core/api';
+import type { Schema } from '../../core/api';
 import { ROOTS_BY_EVENT } from '../../core/realtime';
-import { useWriteMutation, type WriteMutation } from '../common';
+import { useRetryableCreate, useWriteMutation, type WriteMutation } from '../common';
 import {
   copyPreviousWeek,
   createShift,
@@ -22,12 +20,11 @@ const SHEET_OPTIONS = {
 
 /** Creates a shift when `shiftId` is undefined. */
 export function useSaveShift(shiftId: string | undefined): WriteMutation<Shift, ShiftValues> {
-  const [newShiftId] = useState(createId);
+  const createNewShift = useRetryableCreate(createShift, updateShift);
 
   return useWriteMutation({
     ...SHEET_OPTIONS,
-    mutationFn: values =>
-      shiftId ? updateShift(shiftId, values) : createShift(newShiftId, values),
+    mutationFn: values => (shiftId ? updateShift(shiftId, values) : createNewShift(values)),
   });
 }
 

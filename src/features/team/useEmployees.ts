@@ -2,7 +2,7 @@ import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useScreenQuery } from '../../core/queries';
 import { ROOTS_BY_EVENT } from '../../core/realtime';
-import { useWriteMutation, type WriteMutation } from '../common';
+import { useRetryableCreate, useWriteMutation, type WriteMutation } from '../common';
 import { teamKeys } from './team.keys';
 import {
   createEmployee,
@@ -12,6 +12,8 @@ import {
   type EmployeeCreate,
   type EmployeeUpdate,
 } from './team.service';
+
+type NewEmployee = Omit<EmployeeCreate, 'id'>;
 
 const LOCK_POLL_INTERVAL_MS = 60_000;
 
@@ -31,9 +33,14 @@ export function useEmployees(): UseQueryResult<Employee[]> {
   });
 }
 
-export function useCreateEmployee(): WriteMutation<Employee, EmployeeCreate> {
+export function useCreateEmployee(): WriteMutation<Employee, NewEmployee> {
+  const createNewEmployee = useRetryableCreate<NewEmployee, Employee>(
+    (id, values) => createEmployee({ id, ...values }),
+    updateEmployee,
+  );
+
   return useWriteMutation({
-    mutationFn: createEmployee,
+    mutationFn: createNewEmployee,
     invalidates: ROOTS_BY_EVENT['employee.updated'],
     errorDisplay: 'inline',
   });

@@ -2,7 +2,7 @@ import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useScreenQuery } from '../../core/queries';
 import { ROOTS_BY_EVENT } from '../../core/realtime';
-import { useWriteMutation, type WriteMutation } from '../common';
+import { useRetryableCreate, useWriteMutation, type WriteMutation } from '../common';
 import { teamKeys } from './team.keys';
 import {
   createSalaryGroup,
@@ -13,14 +13,21 @@ import {
   type SalaryGroupUpdate,
 } from './team.service';
 
+type NewSalaryGroup = Omit<SalaryGroupCreate, 'id'>;
+
 /** Sorted by name. Requires the manager role. */
 export function useSalaryGroups(): UseQueryResult<SalaryGroup[]> {
   return useScreenQuery({ queryKey: teamKeys.salaryGroups, queryFn: listSalaryGroups });
 }
 
-export function useCreateSalaryGroup(): WriteMutation<SalaryGroup, SalaryGroupCreate> {
+export function useCreateSalaryGroup(): WriteMutation<SalaryGroup, NewSalaryGroup> {
+  const createNewGroup = useRetryableCreate<NewSalaryGroup, SalaryGroup>(
+    (id, values) => createSalaryGroup({ id, ...values }),
+    updateSalaryGroup,
+  );
+
   return useWriteMutation({
-    mutationFn: createSalaryGroup,
+    mutationFn: createNewGroup,
     invalidates: ROOTS_BY_EVENT['pay.updated'],
     successMessage: 'Salary group added',
     errorDisplay: 'inline',

@@ -1,10 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
 
-import { createId } from '../../core/api';
 import { usePagedQuery, type PagedQuery } from '../../core/queries';
 import { ROOTS_BY_EVENT } from '../../core/realtime';
-import { useWriteMutation, type WriteMutation } from '../common';
+import { useCreationId, useWriteMutation, type WriteMutation } from '../common';
 import { timeOffKeys } from './timeOff.keys';
 import {
   cancelTimeOff,
@@ -36,10 +34,10 @@ export function usePendingTimeOffCount(): number {
 }
 
 export function useRequestTimeOff(): WriteMutation<TimeOffRequest, TimeOffValues> {
-  const [id] = useState(createId);
+  const getId = useCreationId();
 
   return useWriteMutation({
-    mutationFn: values => requestTimeOff(id, values),
+    mutationFn: values => requestTimeOff(getId(values), values),
     invalidates: ROOTS_BY_EVENT['timeoff.created'],
     successMessage: 'Request sent',
     errorDisplay: 'inline',

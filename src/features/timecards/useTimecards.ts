@@ -1,10 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
-import { createId } from '../../core/api';
 import { useScreenQuery } from '../../core/queries';
 import { ROOTS_BY_EVENT } from '../../core/realtime';
-import { useWriteMutation, type WriteMutation } from '../common';
+import { useCreationId, useWriteMutation, type WriteMutation } from '../common';
 import { timecardKeys } from './timecards.keys';
 import {
   addTimecard,
@@ -43,11 +41,23 @@ export function useTimecards(selection: TimecardSelection): UseQueryResult<Timec
   });
 }
 
+/** Returns a function that shows a saved timecard at once, ahead of the refetch. */
+function useReplaceCachedTimecard(): (saved: Timecard) => void {
+  const queryClient = useQueryClient();
+
+  return saved =>
+    queryClient.setQueriesData<TimecardList>(
+      { queryKey: timecardKeys.lists },
+      list =>
+        list && { ...list, items: list.items.map(item => (item.id === saved.id ? saved : item)) },
+    );
+}
+
 export function useAddTimecard(): WriteMutation<Timecard, Omit<TimecardCreate, 'id'>> {
-  const [id] = useState(createId);
+  const getId = useCreationId();
   return useWriteMutation({
     ...WRITE_OPTIONS,
-    mutationFn: values => addTimecard({ ...values, id }),
+    mutationFn: values => addTimecard({ ...values, id: getId(values) }),
     successMessage: 'Timecard added',
   });
 }
@@ -56,6 +66,7 @@ export function useCorrectTimecard(timecardId: string): WriteMutation<Timecard, 
   return useWriteMutation({
     ...WRITE_OPTIONS,
     mutationFn: values => correctTimecard(timecardId, values),
+    onSuccess: useReplaceCachedTimecard(),
     successMessage: 'Timecard corrected',
   });
 }
@@ -67,6 +78,7 @@ export function useReviewTimecard(
   return useWriteMutation({
     ...WRITE_OPTIONS,
     mutationFn: values => reviewTimecard(timecardId, action, values),
+    onSuccess: useReplaceCachedTimecard(),
     successMessage: action === 'confirm' ? 'Timecard confirmed' : 'Timecard deleted',
   });
 }

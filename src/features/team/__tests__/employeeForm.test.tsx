@@ -98,6 +98,27 @@ describe('a new employee', () => {
     expect(second.body).toEqual(first.body);
   });
 
+  test.each([
+    ['a gateway timeout', createErrorResponse(504, 'internal_error'), [{ pin: '4827' }]],
+    ['a rejection', createErrorResponse(409, 'username_taken'), []],
+  ])(
+    'changed after %s is updated only if it may exist',
+    async (_cause, failure, expectedBodies) => {
+      const { getPatchBodies, openedRoutes, stub } = renderForm(undefined, {
+        'POST /employees': failure,
+      });
+      await fillFields(VALID_FIELDS);
+      await pressButton('Add to team');
+      stub({ 'POST /employees': maya });
+      await fillFields({ PIN: '4827' });
+
+      await pressButton('Add to team');
+
+      await waitFor(() => expect(openedRoutes).toHaveLength(1));
+      expect(getPatchBodies()).toMatchObject(expectedBodies);
+    },
+  );
+
   test('in a store without salary groups links to the group form', async () => {
     const { openedRoutes } = renderForm(undefined, { 'GET /salary-groups': { items: [] } });
 

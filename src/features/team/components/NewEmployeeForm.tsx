@@ -1,7 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import { createId } from '../../../core/api';
 import { FormPinField } from '../../auth/components/FormPinField';
 import { useAppNavigation } from '../../common';
 import { FormScreen, useZodForm } from '../../forms';
@@ -12,7 +11,6 @@ import { IdentityFields, RoleField, SalaryGroupField } from './EmployeeFields';
 
 export function NewEmployeeForm({ groups }: { groups: SalaryGroup[] }): ReactElement {
   const navigation = useAppNavigation();
-  const [id] = useState(createId);
   const creation = useCreateEmployee();
   const form = useZodForm(newEmployeeFormSchema, {
     name: '',
@@ -30,8 +28,8 @@ export function NewEmployeeForm({ groups }: { groups: SalaryGroup[] }): ReactEle
       offlineMessage="Reconnect to add someone"
       errorMessages={EMPLOYEE_ERROR_MESSAGES}
       errorFields={{ username_taken: 'username' }}
-      onSubmit={values => creation.mutateAsync({ id, ...values })}
-      onSuccess={({ name, username }) =>
+      onSubmit={values => creation.mutateAsync(values)}
+      onSuccess={({ id, name, username }) =>
         navigation.replace('LoginDetails', { employeeId: id, name, username })
       }
     >

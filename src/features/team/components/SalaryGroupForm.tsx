@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { createId } from '../../../core/api';
 import { useSession } from '../../../stores/session.store';
 import { EqualColumns, Notice } from '../../../ui';
 import type { ScreenQuery } from '../../common';
@@ -33,17 +32,16 @@ interface SalaryGroupFormProps {
 
 export function SalaryGroupForm({ group, queries }: SalaryGroupFormProps): ReactElement {
   const { store, today } = useSession();
-  const [id] = useState(() => group?.id ?? createId());
   const [initialValues] = useState(() => getSalaryGroupFormValues(group, today));
   const form = useZodForm(createSalaryGroupFormSchema(store.currencyDigits), initialValues);
   const creation = useCreateSalaryGroup();
-  const update = useUpdateSalaryGroup(id, 'Changes saved');
+  const update = useUpdateSalaryGroup(group?.id ?? '', 'Changes saved');
 
   function saveGroup(values: SalaryGroupFormValues): Promise<SalaryGroup> {
     const { name, hourlyRate, commissionPct } = values;
     return group
       ? update.mutateAsync(getSalaryGroupChanges(initialValues, values))
-      : creation.mutateAsync({ id, name, hourlyRate, commissionPct });
+      : creation.mutateAsync({ name, hourlyRate, commissionPct });
   }
 
   return (

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { payrollFixtures } from '../../../../dev/fixtures/payroll.fixtures';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { createErrorResponse } from '../../../../dev/testing/stubApi';
+import { createErrorResponse, PENDING_RESPONSE } from '../../../../dev/testing/stubApi';
 import { TimecardDetailScreen } from '../../../screens/shared/TimecardDetailScreen';
 import { TimecardsScreen } from '../../../screens/shared/TimecardsScreen';
 import { getNotificationLink } from '../../notifications/notificationLinks';
@@ -185,4 +185,17 @@ test.each([
   const data = { notificationId: 'n1', type, resourceId: 'u1', date: '2027-01-04' };
 
   expect(getNotificationLink(data, role)).toBe('salonside://timecards?userId=u1&date=2027-01-04');
+});
+
+test('a confirmed timecard loses its flag before the refetch answers', async () => {
+  const { stub } = renderDetail(flagged);
+  await pressButton('Confirm');
+  stub({
+    'GET /timecards': PENDING_RESPONSE,
+    'POST /timecards/:id/:action': { ...flagged, flag: 'none' },
+  });
+
+  await submitWithReason('Confirm hours');
+
+  await waitFor(() => expect(screen.queryByText('Needs review')).toBeNull());
 });
