@@ -4,6 +4,7 @@ import { QueryState, TabScreen, useFormatters } from '../../features/common';
 import { NotificationBell } from '../../features/notifications/components/NotificationBell';
 import { GrossSalesCard } from '../../features/today/components/GrossSalesCard';
 import { LatestReceipts } from '../../features/today/components/LatestReceipts';
+import { MissedClockOutNotices } from '../../features/today/components/MissedClockOutNotices';
 import { SetupChecklist } from '../../features/today/components/SetupChecklist';
 import { TodayTiles } from '../../features/today/components/TodayTiles';
 import { TopStaff } from '../../features/today/components/TopStaff';
@@ -39,6 +40,7 @@ export function TodayScreen(): ReactElement {
             <>
               <GrossSalesCard summary={summary} />
               <TodayTiles summary={summary} />
+              <MissedClockOutNotices summary={summary} />
               <TopStaff summary={summary} />
               <LatestReceipts summary={summary} />
             </>
@@ -46,6 +48,7 @@ export function TodayScreen(): ReactElement {
             <>
               <SetupChecklist setup={summary.setup} />
               {summary.onTheClock.length > 0 && <TodayTiles summary={summary} />}
+              <MissedClockOutNotices summary={summary} />
             </>
           )
         }

@@ -106,3 +106,16 @@ test.each([
 
   expect(openedRoutes).toEqual([{ name: routeName }]);
 });
+
+test('a probable missed clock-out leads to that timecard', async () => {
+  const [maya] = todayFixture.onTheClock;
+  const { openedRoutes } = renderToday({
+    onTheClock: [{ ...maya, clockIn: '2027-01-07T09:02:00-05:00', isFlagged: true }],
+  });
+
+  fireEvent.press(await screen.findByText('Did Maya Chen miss a clock-out?'));
+
+  expect(openedRoutes).toMatchObject([
+    { name: 'Timecards', params: { userId: maya.employee.id, date: '2027-01-07' } },
+  ]);
+});
