@@ -54,8 +54,9 @@ async def update_pay(
     )
     affected_dates = [receipt.business_date, *award_dates]
     date_range = DateRange(min(affected_dates), max(affected_dates))
+    bonus_note = ", bonus recalculated" if award_dates else ""
     await reconcile_closed_periods(
-        session, store, user_ids, date_range, f"Receipt #{receipt.number} {cause}"
+        session, store, user_ids, date_range, f"Receipt #{receipt.number} {cause}{bonus_note}"
     )
 
 

@@ -206,6 +206,7 @@ class ReceiptDetail(ReceiptRead):
     commissionable_total: Money
     commission_pct: Percent | None = Field(description="Null if the employee had no pay rate")
     commission: Money | None = Field(description="Null unless the receipt is completed")
+    is_pay_period_closed: bool = Field(description="If so, a change in pay becomes an adjustment")
     history: list[HistoryEntryRead] = Field(description="Newest first")
 
 

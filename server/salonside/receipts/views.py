@@ -10,8 +10,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from salonside.access.caller import Caller
 from salonside.access.people import PersonRead, load_people
 from salonside.core.errors import ForbiddenError
+from salonside.core.periods import Period
 from salonside.core.store_profile import StoreProfile
 from salonside.models.receipts import PriceApproval, Receipt, ReceiptHistoryEntry, ReceiptStatus
+from salonside.pay.periods import load_period
 from salonside.pay.rates import load_pay_rates
 from salonside.receipts.records import ReceiptRecord, find_record, get_record
 from salonside.receipts.schemas import HistoryEntryRead, HistoryValues, ReceiptDetail, ReceiptRead
@@ -65,11 +67,13 @@ async def load_receipt_detail(
     commission = rates.calculate_commission(
         receipt.employee_id, receipt.business_date, receipt.commissionable_total
     )
+    pay_period = await load_period(session, store, Period.PAY_PERIOD, receipt.business_date)
     return ReceiptDetail(
         **dict(await load_receipt_read(session, record)),
         commissionable_total=receipt.commissionable_total,
         commission_pct=rate.commission_pct if rate else None,
         commission=commission if receipt.status is ReceiptStatus.COMPLETED else None,
+        is_pay_period_closed=pay_period.is_final,
         history=await _load_history(session, receipt),
     )
 

@@ -137,13 +137,39 @@ async def test_raise_from_today_adds_nothing(employee, manager, group):
     assert await list_adjustments(employee) == []
 
 
-async def test_bonus_earned_in_the_closed_period_is_added(employee, manager):
+async def create_reached_bonus_rule(manager):
     rule = {"id": create_id(), "name": "New Year", "metric": "sales", "target": "100"}
     rule |= {"amount": "50.00", "start": "2027-01-01", "end": "2027-01-31", "appliesTo": []}
 
     read_json(await manager.client.post("/bonus-rules", json=rule))
 
+
+async def test_bonus_earned_in_the_closed_period_is_added(employee, manager):
+    await create_reached_bonus_rule(manager)
+
     assert [amount for amount, _ in await list_adjustments(employee)] == ["50.00"]
+
+
+async def test_void_that_revokes_a_bonus_says_so(employee, manager, receipt):
+    await create_reached_bonus_rule(manager)
+
+    await post_void(manager, receipt)
+
+    assert ("-60.00", "Receipt #1 voided, bonus recalculated") in await list_adjustments(employee)
+
+
+@pytest.mark.parametrize(
+    ("sold_at", "is_closed"),
+    [("2026-12-20T12:00", False), ("2027-01-03T12:00", True), ("2027-01-04T12:00", False)],
+)
+async def test_receipt_says_whether_its_pay_period_is_closed(
+    salon, employee, product, sold_at, is_closed
+):
+    receipt = await salon.create_receipt(employee, product, at=sold_at)
+
+    detail = read_json(await employee.client.get(f"/receipts/{receipt['id']}"))
+
+    assert detail["isPayPeriodClosed"] is is_closed
 
 
 async def test_person_without_a_statement_is_paid_by_adjustment(salon, manager, group):

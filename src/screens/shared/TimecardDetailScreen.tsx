@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { QueryState, StackScreen, useAppNavigation, useRouteParams } from '../../features/common';
 import { BreakdownSkeleton } from '../../features/pay/components/BreakdownHeader';
-import { ClosedPeriodNotice } from '../../features/timecards/components/ClosedPeriodNotice';
+import { ClosedPeriodNotice } from '../../features/payroll/components/ClosedPeriodNotice';
 import { TimecardActions } from '../../features/timecards/components/TimecardActions';
 import { TimecardHistory } from '../../features/timecards/components/TimecardHistory';
 import { TimecardSummary } from '../../features/timecards/components/TimecardSummary';

@@ -4,7 +4,7 @@ import { formatDuration } from '../../core/format';
 import { StackScreen, useAppNavigation, WriteButton, WriteIconButton } from '../../features/common';
 import { PayPeriodStepper } from '../../features/payroll/components/PayPeriodStepper';
 import { AddTimecardSheet } from '../../features/timecards/components/AddTimecardSheet';
-import { ClosedPeriodNotice } from '../../features/timecards/components/ClosedPeriodNotice';
+import { ClosedPeriodNotice } from '../../features/payroll/components/ClosedPeriodNotice';
 import { PersonFilter } from '../../features/timecards/components/PersonFilter';
 import { TimecardSectionList } from '../../features/timecards/components/TimecardSectionList';
 import { timecardKeys } from '../../features/timecards/timecards.keys';

@@ -143,3 +143,11 @@ test('says when the mail server refuses', async () => {
 
   expect(await screen.findByText(/^The email wasn’t sent/)).toBeOnTheScreen();
 });
+
+test('warns that a void in a closed pay period becomes an adjustment', async () => {
+  renderDetail('manager', { 'GET /receipts/:id': { ...detail, isPayPeriodClosed: true } });
+
+  await pressButton('Void');
+
+  expect(screen.getByText(/^This pay period is closed/)).toBeOnTheScreen();
+});

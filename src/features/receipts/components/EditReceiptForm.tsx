@@ -11,6 +11,7 @@ import {
   MAX_REASON_LENGTH,
   useZodForm,
 } from '../../forms';
+import { ClosedPeriodNotice } from '../../payroll/components/ClosedPeriodNotice';
 import { useEmployees } from '../../team/useEmployees';
 import { createEditFormSchema, getEditFormValues } from '../receiptForms.schema';
 import { EDIT_ERROR_MESSAGES } from '../receiptLabels';
@@ -90,6 +91,7 @@ export function EditReceiptForm({ receipt }: { receipt: Receipt }): ReactElement
           leading: <PersonAvatar person={person} />,
         }))}
       />
+      {receipt.isPayPeriodClosed && <ClosedPeriodNotice />}
       <FormTextField
         control={form.control}
         name="reason"

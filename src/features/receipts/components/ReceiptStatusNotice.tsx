@@ -5,6 +5,9 @@ import { Notice } from '../../../ui';
 import { useAppNavigation, useFormatters } from '../../common';
 import type { Receipt } from '../receipts.types';
 
+const ABANDONED_SALE_TEXT =
+  'If the client has left, there’s nothing to clear: it stays out of sales, pay and stock.';
+
 /** Says why a receipt does not count toward sales and pay. Renders nothing for a completed one. */
 export function ReceiptStatusNotice({ receipt }: { receipt: Receipt }): ReactElement | null {
   const navigation = useAppNavigation();
@@ -15,7 +18,12 @@ export function ReceiptStatusNotice({ receipt }: { receipt: Receipt }): ReactEle
     case 'completed':
       return null;
     case 'open':
-      return <Notice message="Still open at the register. It counts once it’s paid." />;
+      return (
+        <Notice
+          title="Still open at the register"
+          message={`It counts once it’s paid. ${ABANDONED_SALE_TEXT}`}
+        />
+      );
     case 'voided':
       return (
         <Notice
@@ -28,7 +36,8 @@ export function ReceiptStatusNotice({ receipt }: { receipt: Receipt }): ReactEle
       return (
         <Notice
           tone="warning"
-          message="The price was declined. This sale counts once it’s rung again at the register."
+          title="The price was declined"
+          message={`This sale counts once it’s rung again at the register. ${ABANDONED_SALE_TEXT}`}
         />
       );
     case 'pendingApproval':

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Notice, Text } from '../../../ui';
 import { useFormatters } from '../../common';
 import { FormSheet, FormTextField, MAX_REASON_LENGTH, useZodForm } from '../../forms';
+import { ClosedPeriodNotice } from '../../payroll/components/ClosedPeriodNotice';
 import { voidFormSchema } from '../receiptForms.schema';
 import type { Receipt } from '../receipts.types';
 import { useVoidReceipt } from '../useReceiptWrites';
@@ -36,6 +37,7 @@ export function VoidReceiptSheet({ receipt, onClose }: VoidReceiptSheetProps): R
         tone="warning"
         message="Voiding does not refund a card. Give any refund at the register."
       />
+      {receipt.isPayPeriodClosed && <ClosedPeriodNotice />}
       <FormTextField
         control={form.control}
         name="reason"
