@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Button, Card, Inline, spacing, Stack, Text } from '../../../ui';
+import { Avatar, Button, Card, Inline, spacing, Stack, Text, useFontScale } from '../../../ui';
 import type { RememberedLogin } from '../authStorage';
+
+/** Above this font scale, the username needs the avatar's width. */
+const MAX_AVATAR_FONT_SCALE = 1.25;
 
 interface LoginCardProps {
   login: RememberedLogin;
@@ -10,10 +13,12 @@ interface LoginCardProps {
 }
 
 export function LoginCard({ login, onChange }: LoginCardProps): ReactElement {
+  const hasAvatar = useFontScale() <= MAX_AVATAR_FONT_SCALE;
+
   return (
     <Card style={styles.card}>
       <Inline>
-        <Avatar name={login.name ?? login.username} personId={login.userId} />
+        {hasAvatar && <Avatar name={login.name ?? login.username} personId={login.userId} />}
         <Stack fill gap="xxs">
           <Text variant="bodyStrong" numberOfLines={1}>
             {login.username}
