@@ -1,7 +1,7 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 
-import { createId } from '../../core/api';
 import { ApiError } from '../../core/errors';
+import { useCreationId } from './useCreationId';
 
 type Write<Values, Result> = (id: string, values: Values) => Promise<Result>;
 
@@ -9,24 +9,29 @@ type Write<Values, Result> = (id: string, values: Values) => Promise<Result>;
  * Returns a function that creates one record, however often it is called. A request whose
  * response was lost may have succeeded, and the server ignores the body of a repeated id, so
  * values that differ from an earlier attempt's are also sent through `update`.
+ *
+ * `getImmutableValues` picks what `update` cannot change. Changing one gives a new id.
  */
 export function useRetryableCreate<Values, Result>(
   create: Write<Values, Result>,
   update: Write<Values, Result>,
+  getImmutableValues: (values: Values) => object = () => ({}),
 ): (values: Values) => Promise<Result> {
-  const [id] = useState(createId);
-  const unconfirmedBodiesRef = useRef<string[]>([]);
+  const getId = useCreationId();
+  const possiblyStoredBodiesRef = useRef(new Set<string>());
 
   return async values => {
+    const possiblyStoredBodies = possiblyStoredBodiesRef.current;
+    const id = getId(getImmutableValues(values));
     const body = JSON.stringify(values);
     const created = await create(id, values).catch((error: unknown) => {
       if (!isRejection(error)) {
-        unconfirmedBodiesRef.current.push(body);
+        possiblyStoredBodies.add(body);
       }
       throw error;
     });
-    const mayDiffer = unconfirmedBodiesRef.current.some(earlierBody => earlierBody !== body);
-    return mayDiffer ? update(id, values) : created;
+    possiblyStoredBodies.add(body);
+    return possiblyStoredBodies.size > 1 ? update(id, values) : created;
   };
 }
 

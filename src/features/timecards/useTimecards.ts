@@ -2,7 +2,7 @@ import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useScreenQuery } from '../../core/queries';
 import { ROOTS_BY_EVENT } from '../../core/realtime';
-import { useCreationId, useWriteMutation, type WriteMutation } from '../common';
+import { useRetryableCreate, useWriteMutation, type WriteMutation } from '../common';
 import { timecardKeys } from './timecards.keys';
 import {
   addTimecard,
@@ -17,6 +17,8 @@ import {
   type TimecardSelection,
   type TimecardUpdate,
 } from './timecards.service';
+
+type NewTimecard = Omit<TimecardCreate, 'id'>;
 
 /** An open entry grows each minute, and no server event reports that. */
 const OPEN_ENTRY_REFETCH_INTERVAL_MS = 60_000;
@@ -53,11 +55,17 @@ function useReplaceCachedTimecard(): (saved: Timecard) => void {
     );
 }
 
-export function useAddTimecard(): WriteMutation<Timecard, Omit<TimecardCreate, 'id'>> {
-  const getId = useCreationId();
+export function useAddTimecard(): WriteMutation<Timecard, NewTimecard> {
+  const addNewTimecard = useRetryableCreate<NewTimecard, Timecard>(
+    (id, values) => addTimecard({ id, ...values }),
+    (id, { date, startTime, endTime, reason }) =>
+      correctTimecard(id, { date, startTime, endTime, reason }),
+    ({ userId }) => ({ userId }),
+  );
+
   return useWriteMutation({
     ...WRITE_OPTIONS,
-    mutationFn: values => addTimecard({ ...values, id: getId(values) }),
+    mutationFn: addNewTimecard,
     successMessage: 'Timecard added',
   });
 }

@@ -199,3 +199,22 @@ test('a confirmed timecard loses its flag before the refetch answers', async () 
 
   await waitFor(() => expect(screen.queryByText('Needs review')).toBeNull());
 });
+
+test('a new timecard that is changed after a lost response is corrected, not added twice', async () => {
+  const { getRequests, stub } = renderList({}, { params: { userId: corrected.person.id } });
+  stub({ 'POST /timecards': createErrorResponse(504, 'internal_error') });
+  await screen.findByText(/9:00 AM – 5:00 PM/);
+  await pressButton('Add timecard');
+  await pickTime('Clock-in', '09:00');
+  await pickTime('Clock-out', '11:00');
+  await submitWithReason('Save timecard');
+  await waitFor(() => expect(getRequests('POST /timecards')).toHaveLength(1));
+  stub({ 'POST /timecards': corrected, 'PUT /timecards/:id': corrected });
+  await pickTime('Clock-out', '12:00');
+
+  await pressButton('Save timecard');
+
+  await screen.findByText('Timecard added');
+  const firstId = getRequests('POST /timecards')[0].body.id;
+  expect(getRequests(`PUT /timecards/${firstId}`)).toMatchObject([{ body: { endTime: '12:00' } }]);
+});
