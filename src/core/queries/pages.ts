@@ -1,6 +1,6 @@
 import type { InfiniteData } from '@tanstack/react-query';
 
-/** A refetch requests each loaded page in turn, so server events refetch no longer list. */
+/** A refetch requests each loaded page in turn, so server events skip a list with more pages. */
 export const MAX_LIVE_PAGE_COUNT = 5;
 
 export function isPaged(data: unknown): data is InfiniteData<unknown> {

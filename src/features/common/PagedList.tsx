@@ -79,6 +79,8 @@ export function PagedList<Item extends { id: string }>({
       // The default scrolls to keep the first visible row in place, which hides a row added above it.
       maintainVisibleContentPosition={{ disabled: true }}
       onStartReached={query.dropDeepPages}
+      // In viewport heights. With the default of 0.2, rows under a tall header are not near the start.
+      onStartReachedThreshold={3}
       onEndReached={() => loadNextPage(query)}
       ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
       ListEmptyComponent={
