@@ -10,7 +10,7 @@ from contextlib import AsyncExitStack, asynccontextmanager, suppress
 import pytest
 from websockets.asyncio.client import connect
 
-from dev.faults.polling import wait_until
+from dev.faults.polling import TIMEOUT_SECONDS, wait_until
 from salonside.core.smtp import MAX_CONCURRENT_DELIVERIES
 from tests.support.sockets import EventSocket
 
@@ -55,9 +55,11 @@ async def open_unread_socket(api, token):
     await connection.send(json.dumps({"token": token}))
     connection.transport.pause_reading()
     with suppress(TimeoutError):
-        while True:
+        deadline = time.monotonic() + TIMEOUT_SECONDS
+        while time.monotonic() < deadline:
             async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
                 await connection.send("ping")
+        pytest.fail(f"The server still accepted pings after {TIMEOUT_SECONDS} s")
     try:
         yield
     finally:
