@@ -31,7 +31,8 @@ export const ROOTS_BY_EVENT = {
   'timeoff.cancelled': ['timeOff', 'shifts'],
   // A person's name, photo and salary group appear in every domain.
   'employee.updated': ALL_QUERY_ROOT_NAMES,
-  'product.updated': ['products', 'reports'],
+  // Today shows a setup checklist until the store has a product.
+  'product.updated': ['products', 'reports', 'today'],
   'message.created': ['messages', 'notifications'],
   'notification.created': ['notifications'],
   'notification.read': ['notifications'],

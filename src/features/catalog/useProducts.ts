@@ -17,8 +17,7 @@ export function useProducts(): UseQueryResult<Product[]> {
 export function useSaveProduct(productId: string): WriteMutation<Product, ProductWrite> {
   return useWriteMutation({
     mutationFn: (body: ProductWrite) => saveProduct(productId, body),
-    // Today shows a setup checklist until the store has a product.
-    invalidates: [...ROOTS_BY_EVENT['product.updated'], 'today'],
+    invalidates: ROOTS_BY_EVENT['product.updated'],
     successMessage: product => `${product.name} saved`,
     errorDisplay: 'inline',
   });
