@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { bonusFixtures } from '../../../../dev/fixtures/bonuses.fixtures';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubApi';
 import { BonusRuleFormScreen } from '../../../screens/manager/BonusRuleFormScreen';
@@ -28,15 +29,11 @@ function fillForm(target = '4000') {
   fireEvent.changeText(screen.getByLabelText('Bonus amount'), '150,5');
 }
 
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 test('creates a rule for everyone that runs for a month from today', async () => {
   const { getRequests, hasGoneBack } = await renderForm();
   fillForm();
 
-  pressButton('Create bonus');
+  await pressButton('Create bonus');
 
   await waitFor(() => expect(hasGoneBack()).toBe(true));
   expect(getRequests('POST /bonus-rules')[0].body).toEqual({
@@ -56,7 +53,7 @@ test('sends the chosen salary groups', async () => {
   fillForm();
 
   fireEvent.press(screen.getByRole('checkbox', { name: 'Stylist' }));
-  pressButton('Create bonus');
+  await pressButton('Create bonus');
 
   await waitFor(() => expect(hasGoneBack()).toBe(true));
   expect(getRequests('POST /bonus-rules')[0].body).toMatchObject({ appliesTo: ['stylist-id'] });
@@ -67,7 +64,7 @@ test('rejects a fraction of a service', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Services' }));
   fillForm('2.5');
 
-  pressButton('Create bonus');
+  await pressButton('Create bonus');
 
   expect(await screen.findByText('Enter a whole number')).toBeOnTheScreen();
 });
@@ -75,10 +72,10 @@ test('rejects a fraction of a service', async () => {
 test('rejects a last day before the first', async () => {
   await renderForm();
   fillForm();
-  pressButton(/^Last day/);
+  await pressButton(/^Last day/);
   fireEvent.changeText(screen.getByLabelText('Last day picker'), '2027-01-07');
 
-  pressButton('Create bonus');
+  await pressButton('Create bonus');
 
   expect(await screen.findByText('The last day can’t be before the first')).toBeOnTheScreen();
 });
@@ -87,11 +84,11 @@ test('retries a failed creation with the same id', async () => {
   const { getRequests, stub, hasGoneBack } = await renderForm();
   stub({ 'POST /bonus-rules': createErrorResponse(500, 'internal_error') });
   fillForm();
-  pressButton('Create bonus');
+  await pressButton('Create bonus');
   await screen.findByRole('alert');
 
   stub({ 'POST /bonus-rules': rules.sales });
-  pressButton('Create bonus');
+  await pressButton('Create bonus');
 
   await waitFor(() => expect(hasGoneBack()).toBe(true));
   const [first, second] = getRequests('POST /bonus-rules');
@@ -108,7 +105,7 @@ test('saves an edit to the same rule', async () => {
   const { getRequests, hasGoneBack } = await renderForm({ ruleId: rules.services.id });
 
   fireEvent.changeText(screen.getByLabelText('Goal per person'), '70');
-  pressButton('Save changes');
+  await pressButton('Save changes');
 
   await waitFor(() => expect(hasGoneBack()).toBe(true));
   expect(getRequests(`PUT /bonus-rules/${rules.services.id}`)[0].body).toMatchObject({

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { bonusFixtures } from '../../../../dev/fixtures/bonuses.fixtures';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse, type RecordedRequest } from '../../../../dev/testing/stubApi';
 import { BonusRuleDetailScreen } from '../../../screens/manager/BonusRuleDetailScreen';
@@ -8,10 +9,6 @@ import { BonusRulesScreen } from '../../../screens/manager/BonusRulesScreen';
 import type { BonusRuleDetail } from '../bonuses.service';
 
 const { rules, progress } = bonusFixtures;
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('the list', () => {
   function renderRules(listRules: (query: RecordedRequest['query']) => object) {

@@ -9,6 +9,7 @@ import {
   FormTextField,
   useZodForm,
 } from '..';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { ApiError } from '../../../core/errors';
 
@@ -29,10 +30,6 @@ function ProductForm({ onSubmit = jest.fn(), ...screenProps }) {
 
 async function enterText(label: string, text: string) {
   await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
-async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 function createFailingSubmit(status: number, code: string, fields?: Record<string, string>) {

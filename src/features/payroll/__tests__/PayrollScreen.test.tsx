@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { payrollFixtures } from '../../../../dev/fixtures/payroll.fixtures';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubApi';
 import { PayrollScreen } from '../../../screens/manager/PayrollScreen';
@@ -48,10 +49,6 @@ function renderPreviousPeriod(payroll) {
     params: { date: '2027-01-03' },
     routes: createRoutes(payroll),
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a person’s row shows hours, each part of the pay, the total and tips', async () => {

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildRequest, buildShift } from '../../../../dev/fixtures/schedule.fixtures';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubApi';
 import { TimeOffInbox } from '../components/TimeOffInbox';
@@ -23,14 +24,10 @@ async function renderInbox(items = [buildRequest()], focusedRequestId?: string) 
   return rendered;
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 test('approves a request without a conflict in one tap', async () => {
   await renderInbox();
 
-  pressButton('Approve Maya Chen, Sat, Jan 9');
+  await pressButton('Approve Maya Chen, Sat, Jan 9');
 
   expect(await screen.findByText('Time off approved')).toBeOnTheScreen();
 });
@@ -47,8 +44,8 @@ test.each([
 ])('"%s" sends the shift ids %j', async (label, removeShiftIds) => {
   const { getRequests } = await renderInbox([buildRequest({ conflictingShifts: [buildShift()] })]);
 
-  pressButton('Approve Maya Chen, Sat, Jan 9');
-  pressButton(label);
+  await pressButton('Approve Maya Chen, Sat, Jan 9');
+  await pressButton(label);
 
   await screen.findByText('Time off approved');
   expect(getRequests(DECISION_ROUTE)[0]?.body).toEqual({ decision: 'approved', removeShiftIds });
@@ -60,7 +57,7 @@ test('names the manager who decided first', async () => {
     [DECISION_ROUTE]: createErrorResponse(409, 'already_decided', { decidedByName: 'Marcus Bell' }),
   });
 
-  pressButton('Decline Maya Chen, Sat, Jan 9');
+  await pressButton('Decline Maya Chen, Sat, Jan 9');
 
   expect(await screen.findByText('Already decided by Marcus Bell')).toBeOnTheScreen();
 });

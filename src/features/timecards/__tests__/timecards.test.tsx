@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { payrollFixtures } from '../../../../dev/fixtures/payroll.fixtures';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse, PENDING_RESPONSE } from '../../../../dev/testing/stubApi';
 import { TimecardDetailScreen } from '../../../screens/shared/TimecardDetailScreen';
@@ -30,10 +31,6 @@ function renderDetail(timecard, options = {}) {
     },
     ...options,
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function pickTime(label, time) {
