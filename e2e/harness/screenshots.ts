@@ -42,7 +42,8 @@ export async function captureScreen(
   name: string,
   { includeTall = false }: CaptureOptions = {},
 ): Promise<void> {
-  await page.evaluate(fontScale => window.setFontScale(fontScale), FONT_SCALE);
+  // A page that is not the app, such as an email, has no text size setting.
+  await page.evaluate(fontScale => window.setFontScale?.(fontScale), FONT_SCALE);
   const suffix = FONT_SCALE === 1 ? '' : `-text-${Math.round(FONT_SCALE * 100)}`;
   // The default size is last, so the scenario continues at it.
   const viewports = [SMALL_PHONE_VIEWPORT, ...(includeTall ? [TALL_VIEWPORT] : []), PHONE_VIEWPORT];
