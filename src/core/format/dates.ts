@@ -1,6 +1,9 @@
 import { getDayDifference, parseWallClock } from './calendar';
 import { formatTime } from './times';
 
+// A range up to this long is clear from the year of its end alone.
+const MAX_SHORT_RANGE_DAYS = 92;
+
 const DATE_PATTERNS = {
   /** `Jan 8` */
   short: 'MMM D',
@@ -27,7 +30,7 @@ export interface DateFormatter {
   formatRelativeDate: (date: string, style?: DateStyle) => string;
   /** `Today, 2:18 PM`, `Jan 4, 2:18 PM` */
   formatDateTime: (timestamp: string) => string;
-  /** `Jan 4 – 17`, `Jan 25 – Feb 7`, `Dec 28, 2026 – Jan 3, 2027` */
+  /** `Jan 4 – 17`, `Dec 28 – Jan 3`, `Mar 1, 2026 – Feb 28, 2027` */
   formatDateRange: (startDate: string, endDate: string) => string;
 }
 
@@ -62,7 +65,8 @@ export function createDateFormatter(today: string): DateFormatter {
     if (start.isSame(end, 'day')) {
       return formatDate(startDate);
     }
-    if (!start.isSame(end, 'year')) {
+    const isLong = getDayDifference(startDate, endDate) > MAX_SHORT_RANGE_DAYS;
+    if (isLong && !start.isSame(end, 'year')) {
       return `${start.format('MMM D, YYYY')} – ${end.format('MMM D, YYYY')}`;
     }
     const endText = end.format(start.isSame(end, 'month') ? 'D' : 'MMM D');

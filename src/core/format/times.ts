@@ -7,9 +7,9 @@ function parseTime(time: string): Dayjs {
   return parseWallClock(time.includes('T') ? time : `2000-01-01T${time}`);
 }
 
-/** `2:18 PM` */
+/** `2:18 PM`, with a no-break space, so that a line never starts with "PM". */
 export function formatTime(time: string): string {
-  return parseTime(time).format('h:mm A');
+  return parseTime(time).format('h:mm\u00A0A');
 }
 
 /** `9a`, `5:30p` */

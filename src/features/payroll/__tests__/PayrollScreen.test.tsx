@@ -161,8 +161,8 @@ test('a closed period is final and has no close button', async () => {
 
 test.each([
   ['Jan 4 – 17 · In progress', closed],
-  ['Dec 21, 2026 – Jan 3, 2027 · Ready to close', ended],
-  ['Dec 21, 2026 – Jan 3, 2027 · 1 timecard to check', blocked],
+  ['Dec 21 – Jan 3 · Ready to close', ended],
+  ['Dec 21 – Jan 3 · 1 timecard to check', blocked],
 ])('the Team tab’s row reads "%s"', async (expectedText, previousPayroll) => {
   await renderCurrentPeriod(previousPayroll, <PayrollRow />);
 

@@ -52,7 +52,7 @@ test('steps back into the year-end week', async () => {
 
   await pressButton('Previous week');
 
-  expect(await screen.findByText('Dec 28, 2026 – Jan 3, 2027')).toBeOnTheScreen();
+  expect(await screen.findByText('Dec 28 – Jan 3')).toBeOnTheScreen();
   expect(getRequests('GET /shifts/week').at(-1)?.query).toEqual({ date: '2026-12-28' });
 });
 
