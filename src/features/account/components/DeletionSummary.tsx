@@ -19,7 +19,7 @@ const REMOVED_ITEMS = [
 const MANAGER_REMOVED_ITEMS = [...REMOVED_ITEMS, 'Your alert email and assistant questions'];
 const RETAINED_ITEMS = [
   'Your sales, hours and pay, under a label such as “Former employee 3”, so your final pay can still be made',
-  'Messages and notes, even if they mention you',
+  'Notes that others wrote, even if they mention you',
 ];
 
 interface ItemListProps {
