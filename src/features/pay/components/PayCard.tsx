@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { isZero } from '../../../core/format';
 import { HeroCard, Icon, Inline, Pill, StackedBar, Text } from '../../../ui';
@@ -42,7 +43,7 @@ export function PayCard({ dashboard, onPress }: PayCardProps): ReactElement {
       />
       {(earnedParts.length > 0 || hasTips) && (
         <Inline wrap gap="xs" justify="space-between">
-          <Inline wrap gap="sm">
+          <Inline wrap gap="sm" style={styles.legend}>
             {earnedParts.map(({ name, color }) => (
               <Inline key={name} gap="xs">
                 <Icon name="circle" size={8} color={color} />
@@ -62,3 +63,7 @@ export function PayCard({ dashboard, onPress }: PayCardProps): ReactElement {
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({
+  legend: { flexShrink: 1 },
+});
