@@ -16,13 +16,13 @@ export function usePayroll(date?: string): UseQueryResult<Payroll> {
   return useScreenQuery({ queryKey: payrollKeys.period(date), queryFn: () => fetchPayroll(date) });
 }
 
-/** Returns the pay period before that of `date` if it still has to be closed. */
-export function useUnclosedPreviousPayroll(date?: string): Payroll | undefined {
+/** Returns the pay period before that of `date`, null if it needs no closing, undefined if unknown. */
+export function useUnclosedPreviousPayroll(date?: string): Payroll | null | undefined {
   const { data } = useScreenQuery({
     queryKey: payrollKeys.previousPeriod(date),
     queryFn: () => fetchPreviousPayroll(date),
   });
-  return data && isAwaitingClose(data) ? data : undefined;
+  return data && (isAwaitingClose(data) ? data : null);
 }
 
 export function useClosePayPeriod(): WriteMutation<Payroll, string> {

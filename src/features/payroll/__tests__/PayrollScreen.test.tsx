@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { payrollFixtures } from '../../../../dev/fixtures/payroll.fixtures';
-import { pressButton } from '../../../../dev/testing/interactions';
+import { advanceTime, pressButton } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { createErrorResponse } from '../../../../dev/testing/stubApi';
+import { createErrorResponse, PENDING_RESPONSE } from '../../../../dev/testing/stubApi';
 import { PayrollScreen } from '../../../screens/manager/PayrollScreen';
 import { PayrollRow } from '../../team/components/PayrollRow';
 
@@ -167,4 +167,13 @@ test.each([
   await renderCurrentPeriod(previousPayroll, <PayrollRow />);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the Team tab’s row names no period until the previous one is known', async () => {
+  const routes = { 'GET /payroll': ({ query }) => (query.previous ? PENDING_RESPONSE() : current) };
+  renderScreen(<PayrollRow />, { role: 'manager', routes });
+
+  await advanceTime(1000);
+
+  expect(screen.getByText('Pay periods and timecards')).toBeOnTheScreen();
 });

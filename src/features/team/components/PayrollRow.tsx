@@ -11,7 +11,8 @@ export function PayrollRow(): ReactElement {
   const formatters = useFormatters();
   const currentPayroll = usePayroll().data;
   const unclosedPayroll = useUnclosedPreviousPayroll();
-  const payroll = unclosedPayroll ?? currentPayroll;
+  // The two load in parallel, and the row must not change its period under the user's finger.
+  const payroll = unclosedPayroll === null ? currentPayroll : unclosedPayroll;
 
   return (
     <RowGroup>
@@ -20,7 +21,10 @@ export function PayrollRow(): ReactElement {
         title="Payroll"
         subtitle={payroll ? formatPayrollSummary(payroll, formatters) : 'Pay periods and timecards'}
         onPress={() =>
-          navigation.navigate('Payroll', unclosedPayroll && { date: unclosedPayroll.endDate })
+          navigation.navigate(
+            'Payroll',
+            unclosedPayroll ? { date: unclosedPayroll.endDate } : undefined,
+          )
         }
       />
     </RowGroup>
