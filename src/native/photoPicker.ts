@@ -31,6 +31,7 @@ export const photoPicker: PhotoPicker = {
     }
     return {
       uri: asset.uri,
+      byteCount: asset.fileSize,
       file: {
         uri: asset.uri,
         name: asset.fileName ?? 'photo.jpg',

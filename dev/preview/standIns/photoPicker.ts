@@ -9,7 +9,7 @@ export const photoPicker: PhotoPicker = {
       input.oncancel = () => resolve(null);
       input.onchange = () => {
         const file = input.files?.[0];
-        resolve(file ? { uri: URL.createObjectURL(file), file } : null);
+        resolve(file ? { uri: URL.createObjectURL(file), file, byteCount: file.size } : null);
       };
       input.click();
     });

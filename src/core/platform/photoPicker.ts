@@ -12,6 +12,8 @@ export interface PickedPhoto {
   uri: string;
   /** The value for `formData.append(fieldName, photo.file)`. */
   file: LocalFile | Blob;
+  /** Undefined when the system picker does not report it. */
+  byteCount?: number;
 }
 
 export interface PhotoPicker {
